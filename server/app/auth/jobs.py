@@ -1,0 +1,3 @@
+from app.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,154 @@
+"""The SELECT statements of each party's view of a booking. All take the parameter `now`."""
+
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    DateTime,
+    Interval,
+    Select,
+    String,
+    and_,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    or_,
+    select,
+)
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+
+from app.bookings import rules
+from app.models.artist import Artist
+from app.models.booking import Booking, BookingStatus
+from app.models.client import Client
+from app.models.client_record import ClientRecord
+from app.models.session_note import SessionNote
+
+NOW = bindparam("now", type_=DateTime(timezone=True))
+
+
+def build_status_literal(status: BookingStatus) -> ColumnElement[str]:
+    """An inline literal lets a prepared statement's plan use the status indexes."""
+    return literal_column(f"'{status.value}'", String)
+
+
+def build_interval_literal(duration: timedelta) -> ColumnElement[timedelta]:
+    return literal_column(f"interval '{duration.total_seconds():.0f} seconds'", Interval)
+
+
+def has_status(booking: type[Booking], *statuses: BookingStatus) -> ColumnElement[bool]:
+    return or_(*(col(booking.status) == build_status_literal(status) for status in statuses))
+
+
+def is_pending(booking: type[Booking]) -> ColumnElement[bool]:
+    return and_(has_status(booking, BookingStatus.REQUESTED), col(booking.expires_at) > NOW)
+
+
+IS_OVERDUE = and_(has_status(Booking, BookingStatus.REQUESTED), col(Booking.expires_at) <= NOW)
+# The SQL form of rules.get_effective_status.
+EFFECTIVE_STATUS = case(
+    (IS_OVERDUE, build_status_literal(BookingStatus.EXPIRED)), else_=col(Booking.status)
+)
+
+
+def build_clash_column() -> ColumnElement[Any]:
+    """For a pending request, the first overlapping booking, preferring a confirmed one."""
+    other_booking = aliased(Booking)
+    other_client = aliased(Client)
+    is_confirmed = has_status(other_booking, *rules.OCCUPYING_STATUSES)
+    earliest_start = col(Booking.start_at) - build_interval_literal(rules.MAX_SESSION_DURATION)
+    clash = (
+        select(
+            func.json_build_object(
+                literal_column("'client_first_name'"),
+                other_client.first_name,
+                literal_column("'is_confirmed'"),
+                is_confirmed,
+                type_=JSON,
+            )
+        )
+        .select_from(other_booking)
+        .join(other_client, col(other_client.id) == other_booking.client_id)
+        .where(
+            col(other_booking.artist_id) == Booking.artist_id,
+            col(other_booking.id) != Booking.id,
+            col(other_booking.start_at) > earliest_start,
+            col(other_booking.start_at) < Booking.end_at,
+            col(other_booking.end_at) > Booking.start_at,
+            or_(is_confirmed, is_pending(other_booking)),
+        )
+        .order_by(is_confirmed.desc(), col(other_booking.start_at))
+        .limit(literal_column("1"))
+        .correlate(Booking)
+    )
+    return case((is_pending(Booking), clash.scalar_subquery()))
+
+
+COMMON_COLUMNS: tuple[Any, ...] = (
+    Booking.id,
+    Booking.artist_id,
+    Booking.client_id,
+    EFFECTIVE_STATUS.label("status"),
+    Booking.start_at,
+    Booking.end_at,
+    Booking.duration_min,
+    Booking.goal_note,
+    Booking.client_products,
+    Booking.price_cents,
+    Booking.currency,
+    Booking.cancel_reason,
+    Booking.no_show_party,
+    Booking.created_at,
+    Booking.expires_at,
+    Booking.room_closes_at,
+    (col(Booking.start_at) - build_interval_literal(rules.ROOM_OPENS_BEFORE_START)).label(
+        "room_opens_at"
+    ),
+    (col(Booking.start_at) + build_interval_literal(rules.NO_SHOW_AFTER_START)).label("no_show_at"),
+)
+
+# Rows of ArtistBooking for the artist `user_id`.
+SELECT_ARTIST_BOOKINGS: Select[Any] = (
+    select(
+        *COMMON_COLUMNS,
+        col(Booking.artist_unread_count).label("unread_count"),
+        col(Client.first_name).label("client_first_name"),
+        col(Client.time_zone).label("client_time_zone"),
+        func.coalesce(ClientRecord.label, literal_column("''")).label("client_label"),
+        func.coalesce(ClientRecord.session_count, literal_column("0")).label(
+            "client_session_count"
+        ),
+        (col(Booking.start_at) - build_interval_literal(rules.LATE_CANCELLATION_PERIOD)).label(
+            "late_cancellation_at"
+        ),
+        build_clash_column().label("clash"),
+    )
+    .join(Client, col(Client.id) == Booking.client_id)
+    .outerjoin(
+        ClientRecord,
+        and_(
+            col(ClientRecord.artist_id) == Booking.artist_id,
+            col(ClientRecord.client_id) == Booking.client_id,
+        ),
+    )
+    .where(col(Booking.artist_id) == bindparam("user_id"))
+)
+
+HAS_CALL_ENDED = has_status(Booking, BookingStatus.COMPLETED, BookingStatus.INCOMPLETE)
+
+# Rows of ClientBooking for the client `user_id`.
+SELECT_CLIENT_BOOKINGS: Select[Any] = (
+    select(
+        *COMMON_COLUMNS,
+        col(Booking.client_unread_count).label("unread_count"),
+        col(Artist.display_name).label("artist_display_name"),
+        func.coalesce(SessionNote.recommended_products, "").label("recommended_products"),
+    )
+    .join(Artist, col(Artist.id) == Booking.artist_id)
+    .outerjoin(SessionNote, and_(col(SessionNote.booking_id) == Booking.id, HAS_CALL_ENDED))
+    .where(col(Booking.client_id) == bindparam("user_id"))
+)

@@ -1,0 +1,3 @@
+from pydantic import BaseModel
+
+SOCKET_MODELS: list[type[BaseModel]] = []

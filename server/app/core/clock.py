@@ -1,0 +1,10 @@
+"""The only source of the current time. Other modules receive it as `now`."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)

@@ -1,0 +1,19 @@
+"""Create extensions"""
+
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    # btree_gist serves the overlap constraint on bookings; pg_trgm and unaccent serve name search.
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
+
+
+def downgrade() -> None:
+    op.execute("DROP EXTENSION unaccent")
+    op.execute("DROP EXTENSION pg_trgm")
+    op.execute("DROP EXTENSION btree_gist")

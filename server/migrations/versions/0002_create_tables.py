@@ -1,0 +1,424 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("artist", "client", name="accountkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account")),
+        sa.UniqueConstraint("email", name=op.f("uq_account_email")),
+    )
+    op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "application_approved",
+                "application_rejected",
+                "account_suspended",
+                "account_reinstated",
+                "booking_requested",
+                "booking_confirmed",
+                "booking_declined",
+                "booking_expired",
+                "booking_cancelled",
+                "reminder_24_hours",
+                "reminder_15_minutes",
+                "call_started",
+                "message_received",
+                "ticket_answered",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        op.f("ix_notification_recipient_id_created_at_id"),
+        "notification",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "artist",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("artist", "director", name="artistrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "applicant",
+                "approved",
+                "rejected",
+                "suspended",
+                name="artiststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("listed", sa.Boolean(), nullable=False),
+        sa.Column("is_accepting_bookings", sa.Boolean(), nullable=False),
+        sa.Column("suspension_reason", sa.String(), nullable=True),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("bio", sa.String(), nullable=False),
+        sa.Column("specialties", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "USD", "EUR", "GBP", "CAD", "AUD", name="currency", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("session_minutes", sa.Integer(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("avatar_path", sa.String(), nullable=True),
+        sa.Column("buffer_minutes", sa.Integer(), nullable=False),
+        sa.Column("min_notice_hours", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_subject"],
+            ["account.id"],
+            name=op.f("fk_artist_auth_subject"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_artist")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_artist_auth_subject")),
+    )
+    op.create_index(op.f("ix_artist_created_at_id"), "artist", ["created_at", "id"], unique=False)
+    op.create_table(
+        "client",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Uuid(), nullable=True),
+        sa.Column("first_name", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_subject"],
+            ["account.id"],
+            name=op.f("fk_client_auth_subject"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_client_auth_subject")),
+    )
+    op.create_table(
+        "refresh_token",
+        sa.Column("token_hash", sa.String(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["account.id"],
+            name=op.f("fk_refresh_token_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_refresh_token")),
+    )
+    op.create_index(
+        op.f("ix_refresh_token_account_id"), "refresh_token", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_refresh_token_expires_at"), "refresh_token", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_refresh_token_family_id"), "refresh_token", ["family_id"], unique=False
+    )
+    op.create_table(
+        "application",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "in_review",
+                "approved",
+                "rejected",
+                name="applicationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("social_handles", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("reject_reason", sa.String(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_application_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["artist.id"], name=op.f("fk_application_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_application")),
+    )
+    op.create_index(
+        op.f("ix_application_artist_id_submitted_at"),
+        "application",
+        ["artist_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_application_status_submitted_at_id"),
+        "application",
+        ["status", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_application_open",
+        "application",
+        ["artist_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('submitted', 'in_review')"),
+    )
+    op.create_table(
+        "availability",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_minute", sa.Integer(), nullable=False),
+        sa.Column("end_minute", sa.Integer(), nullable=False),
+        sa.Column("exception_date", sa.Date(), nullable=True),
+        sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_availability_artist_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability")),
+    )
+    op.create_index(op.f("ix_availability_artist_id"), "availability", ["artist_id"], unique=False)
+    op.create_table(
+        "booking",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "declined",
+                "expired",
+                "cancelled_artist",
+                "cancelled_client",
+                "in_progress",
+                "completed",
+                "incomplete",
+                "no_show",
+                name="bookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("goal_note", sa.String(), nullable=False),
+        sa.Column("client_products", sa.String(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "USD", "EUR", "GBP", "CAD", "AUD", name="currency", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("room_name", sa.String(), nullable=True),
+        sa.Column("room_closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancel_reason", sa.String(), nullable=True),
+        sa.Column(
+            "no_show_party",
+            sa.Enum("artist", "client", "both", name="noshowparty", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("artist_unread_count", sa.Integer(), nullable=False),
+        sa.Column("client_unread_count", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("artist_id"), "="),
+            (sa.text("tstzrange(start_at, end_at)"), "&&"),
+            where=sa.text("status IN ('confirmed', 'in_progress', 'completed')"),
+            using="gist",
+            name="ex_booking_overlap",
+        ),
+        sa.ForeignKeyConstraint(["artist_id"], ["artist.id"], name=op.f("fk_booking_artist_id")),
+        sa.ForeignKeyConstraint(["client_id"], ["client.id"], name=op.f("fk_booking_client_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking")),
+        sa.UniqueConstraint(
+            "client_id", "idempotency_key", name=op.f("uq_booking_client_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_booking_artist_id_client_id_start_at"),
+        "booking",
+        ["artist_id", "client_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_artist_id_start_at_id"),
+        "booking",
+        ["artist_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_artist_id_status_start_at"),
+        "booking",
+        ["artist_id", "status", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_client_id_start_at_id"),
+        "booking",
+        ["client_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_status_start_at"), "booking", ["status", "start_at"], unique=False
+    )
+    op.create_table(
+        "client_record",
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.Column("first_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("session_count", sa.Integer(), nullable=False),
+        sa.Column("last_session_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_client_record_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client.id"], name=op.f("fk_client_record_client_id")
+        ),
+        sa.PrimaryKeyConstraint("artist_id", "client_id", name=op.f("pk_client_record")),
+    )
+    op.create_index(
+        op.f("ix_client_record_client_id"), "client_record", ["client_id"], unique=False
+    )
+    op.create_table(
+        "portfolio_image",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_path", sa.String(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_portfolio_image_artist_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_portfolio_image")),
+        sa.UniqueConstraint(
+            "artist_id",
+            "idempotency_key",
+            name=op.f("uq_portfolio_image_artist_id_idempotency_key"),
+        ),
+    )
+    op.create_table(
+        "artist_flag",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("late_cancellation", "no_show", name="flagkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_artist_flag_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["booking.id"], name=op.f("fk_artist_flag_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_artist_flag")),
+        sa.UniqueConstraint("booking_id", "kind", name=op.f("uq_artist_flag_booking_id_kind")),
+    )
+    op.create_index(op.f("ix_artist_flag_artist_id"), "artist_flag", ["artist_id"], unique=False)
+    op.create_table(
+        "session_note",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("private_notes", sa.String(), nullable=False),
+        sa.Column("recommended_products", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["booking.id"], name=op.f("fk_session_note_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_note")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_session_note_booking_id")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("session_note")
+    op.drop_index(op.f("ix_artist_flag_artist_id"), table_name="artist_flag")
+    op.drop_table("artist_flag")
+    op.drop_table("portfolio_image")
+    op.drop_index(op.f("ix_client_record_client_id"), table_name="client_record")
+    op.drop_table("client_record")
+    op.drop_index(op.f("ix_booking_status_start_at"), table_name="booking")
+    op.drop_index(op.f("ix_booking_client_id_start_at_id"), table_name="booking")
+    op.drop_index(op.f("ix_booking_artist_id_status_start_at"), table_name="booking")
+    op.drop_index(op.f("ix_booking_artist_id_start_at_id"), table_name="booking")
+    op.drop_index(op.f("ix_booking_artist_id_client_id_start_at"), table_name="booking")
+    op.drop_table("booking")
+    op.drop_index(op.f("ix_availability_artist_id"), table_name="availability")
+    op.drop_table("availability")
+    op.drop_index(
+        "uq_application_open",
+        table_name="application",
+        postgresql_where=sa.text("status IN ('submitted', 'in_review')"),
+    )
+    op.drop_index(op.f("ix_application_status_submitted_at_id"), table_name="application")
+    op.drop_index(op.f("ix_application_artist_id_submitted_at"), table_name="application")
+    op.drop_table("application")
+    op.drop_index(op.f("ix_refresh_token_family_id"), table_name="refresh_token")
+    op.drop_index(op.f("ix_refresh_token_expires_at"), table_name="refresh_token")
+    op.drop_index(op.f("ix_refresh_token_account_id"), table_name="refresh_token")
+    op.drop_table("refresh_token")
+    op.drop_table("client")
+    op.drop_index(op.f("ix_artist_created_at_id"), table_name="artist")
+    op.drop_table("artist")
+    op.drop_index(op.f("ix_notification_recipient_id_created_at_id"), table_name="notification")
+    op.drop_table("notification")
+    op.drop_table("account")
