@@ -28,7 +28,7 @@ async def sign_up_artist(
 ) -> TokenPair:
     await resources.rate_limiter.count_request(SIGNUP_LIMIT, address)
     account = await accounts.create_artist_account(session, body.email, body.password, now)
-    return tokens.issue_tokens(session, account.id, resources.settings, now)
+    return tokens.issue_tokens(session, account, resources.settings, now)
 
 
 @router.post("/client/signup", status_code=201)
@@ -41,7 +41,7 @@ async def sign_up_client(
 ) -> TokenPair:
     await resources.rate_limiter.count_request(SIGNUP_LIMIT, address)
     account = await accounts.create_client_account(session, body, now)
-    return tokens.issue_tokens(session, account.id, resources.settings, now)
+    return tokens.issue_tokens(session, account, resources.settings, now)
 
 
 @router.post("/auth/login")
@@ -51,7 +51,7 @@ async def log_in(
     await resources.rate_limiter.count_request(LOGIN_ADDRESS_LIMIT, address)
     await resources.rate_limiter.count_request(LOGIN_EMAIL_LIMIT, body.email)
     account = await accounts.verify_credentials(session, body.email, body.password)
-    return tokens.issue_tokens(session, account.id, resources.settings, now)
+    return tokens.issue_tokens(session, account, resources.settings, now)
 
 
 @router.post("/auth/refresh", response_model=TokenPair)

@@ -12,6 +12,7 @@ from app.core.schemas import (
     TimeZoneName,
     build_validation_error,
 )
+from app.models.account import AccountKind
 
 
 def normalize_email(email: str) -> str:
@@ -54,5 +55,6 @@ class RefreshRequest(ApiModel):
 
 class TokenPair(ApiModel):
     account_id: UUID
+    account_kind: AccountKind
     access_token: str
     refresh_token: str

@@ -19,7 +19,7 @@ REUSE_GRACE_PERIOD = timedelta(seconds=30)
 
 def issue_tokens(
     session: AsyncSession,
-    account_id: UUID,
+    account: Account,
     settings: Settings,
     now: datetime,
     family_id: UUID | None = None,
@@ -28,13 +28,18 @@ def issue_tokens(
     session.add(
         RefreshToken(
             token_hash=hash_secret(refresh_token),
-            account_id=account_id,
+            account_id=account.id,
             family_id=family_id or uuid4(),
             expires_at=now + REFRESH_TOKEN_LIFETIME,
         )
     )
-    access_token = create_access_token(account_id, settings, now)
-    return TokenPair(account_id=account_id, access_token=access_token, refresh_token=refresh_token)
+    access_token = create_access_token(account.id, settings, now)
+    return TokenPair(
+        account_id=account.id,
+        account_kind=account.kind,
+        access_token=access_token,
+        refresh_token=refresh_token,
+    )
 
 
 async def lock_account(session: AsyncSession, account_id: UUID) -> None:
@@ -65,7 +70,8 @@ async def rotate_tokens(
     elif now - stored_token.rotated_at > REUSE_GRACE_PERIOD:
         await revoke_token_family(session, refresh_token)
         return None
-    return issue_tokens(session, stored_token.account_id, settings, now, stored_token.family_id)
+    account = await session.get_one(Account, stored_token.account_id)
+    return issue_tokens(session, account, settings, now, stored_token.family_id)
 
 
 async def revoke_token_family(session: AsyncSession, refresh_token: str) -> None:

@@ -64,6 +64,7 @@ class BookingFields(ApiModel):
     no_show_party: NoShowParty | None
     unread_count: int
     created_at: datetime
+    confirmed_at: datetime | None
     expires_at: datetime
     room_opens_at: datetime
     room_closes_at: datetime
@@ -82,6 +83,7 @@ class ArtistBooking(BookingFields):
     client_label: str
     client_time_zone: str
     client_session_count: int
+    is_own_client: bool = Field(description="The artist has accepted a booking of this client.")
     late_cancellation_at: datetime = Field(description="A cancellation after this is flagged.")
     clash: BookingClash | None
 

@@ -103,6 +103,7 @@ COMMON_COLUMNS: tuple[Any, ...] = (
     Booking.cancel_reason,
     Booking.no_show_party,
     Booking.created_at,
+    Booking.confirmed_at,
     Booking.expires_at,
     Booking.room_closes_at,
     (col(Booking.start_at) - build_interval_literal(rules.ROOM_OPENS_BEFORE_START)).label(
@@ -125,6 +126,7 @@ SELECT_ARTIST_BOOKINGS: Select[Any] = (
         (col(Booking.start_at) - build_interval_literal(rules.LATE_CANCELLATION_PERIOD)).label(
             "late_cancellation_at"
         ),
+        col(ClientRecord.first_accepted_at).is_not(None).label("is_own_client"),
         build_clash_column().label("clash"),
     )
     .join(Client, col(Client.id) == Booking.client_id)

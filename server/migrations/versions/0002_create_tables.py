@@ -334,6 +334,44 @@ def upgrade() -> None:
         op.f("ix_client_record_client_id"), "client_record", ["client_id"], unique=False
     )
     op.create_table(
+        "director_action",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("director_id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "application_opened",
+                "application_approved",
+                "application_rejected",
+                "suspended",
+                "reinstated",
+                "flag_dismissed",
+                "ticket_answered",
+                "ticket_closed",
+                name="directoractionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_director_action_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["director_id"], ["artist.id"], name=op.f("fk_director_action_director_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_director_action")),
+    )
+    op.create_index(
+        op.f("ix_director_action_artist_id_created_at_id"),
+        "director_action",
+        ["artist_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "portfolio_image",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("artist_id", sa.Uuid(), nullable=False),
@@ -387,13 +425,52 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_session_note")),
         sa.UniqueConstraint("booking_id", name=op.f("uq_session_note_booking_id")),
     )
+    op.create_table(
+        "support_ticket",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "app_problem",
+                "session_problem",
+                "payment",
+                "other",
+                name="ticketcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("screenshot_path", sa.String(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="ticketstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_support_ticket_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["booking.id"], name=op.f("fk_support_ticket_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_ticket")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("support_ticket")
     op.drop_table("session_note")
     op.drop_index(op.f("ix_artist_flag_artist_id"), table_name="artist_flag")
     op.drop_table("artist_flag")
     op.drop_table("portfolio_image")
+    op.drop_index(op.f("ix_director_action_artist_id_created_at_id"), table_name="director_action")
+    op.drop_table("director_action")
     op.drop_index(op.f("ix_client_record_client_id"), table_name="client_record")
     op.drop_table("client_record")
     op.drop_index(op.f("ix_booking_status_start_at"), table_name="booking")

@@ -1,0 +1,20 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import type { ReactElement } from 'react';
+
+import { type ColorName, colors } from '../config/colors';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the enclosing control or text carries the label. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+  return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

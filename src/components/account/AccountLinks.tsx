@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function AccountLinks(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function SensitivitiesNotice(_props: { clientId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function NotificationPermissionRow(): null {
+  return null;
+}

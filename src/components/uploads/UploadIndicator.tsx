@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function UploadIndicator(): null {
+  return null;
+}

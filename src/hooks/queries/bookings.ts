@@ -1,0 +1,118 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { ArtistBooking, DayCount, ListBookingsData } from '../../generated';
+import type { MutationMeta, QueryMeta } from '../../types/queryMeta';
+import { useServices } from '../useServices';
+import { getPagingOptions, type Page, type PagedQuery } from './paging';
+
+export type BookingFilter = Omit<NonNullable<ListBookingsData['query']>, 'cursor'>;
+type BookingPages = InfiniteData<Page<ArtistBooking>>;
+
+const bookingKeys = {
+  lists: ['bookings', 'list'],
+  list: (filter: BookingFilter) => [...bookingKeys.lists, filter],
+  detail: (bookingId: string) => ['bookings', 'detail', bookingId],
+  dayCounts: (from: string, to: string) => ['bookings', 'dayCounts', from, to],
+};
+
+const QUERY_META: QueryMeta = { changedBy: ['booking', 'messages'], isPersisted: true };
+const MUTATION_META: MutationMeta = { changes: ['booking'] };
+
+export function useBookings(filter: BookingFilter): PagedQuery<ArtistBooking> {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    ...getPagingOptions<ArtistBooking>(),
+    queryKey: bookingKeys.list(filter),
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await api.listBookings({ query: { ...filter, cursor }, signal })).data,
+    meta: QUERY_META,
+  });
+}
+
+export function usePendingRequests(): PagedQuery<ArtistBooking> {
+  return useBookings({ status: ['requested'], sort: 'expiry', limit: 100 });
+}
+
+function findListedBooking(queryClient: QueryClient, bookingId: string): ArtistBooking | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: bookingKeys.lists })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(query => (query.state.data as BookingPages | undefined)?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(booking => booking.id === bookingId);
+}
+
+/** Starts from the copy in a cached list, so the booking opens at once and offline. */
+export function useBooking(bookingId: string): UseQueryResult<ArtistBooking> {
+  const { api, queryClient } = useServices();
+  return useQuery({
+    queryKey: bookingKeys.detail(bookingId),
+    queryFn: async ({ signal }) =>
+      (await api.getBooking({ path: { booking_id: bookingId }, signal })).data,
+    initialData: () => findListedBooking(queryClient, bookingId),
+    initialDataUpdatedAt: 1,
+    meta: QUERY_META,
+  });
+}
+
+export function useBookingDayCounts(from: string, to: string): UseQueryResult<DayCount[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: bookingKeys.dayCounts(from, to),
+    queryFn: async ({ signal }) =>
+      (await api.listBookingDayCounts({ query: { from, to }, signal })).data.items,
+    meta: { changedBy: ['booking'], isPersisted: true },
+  });
+}
+
+/** Shows the server's answer everywhere at once; the refetch then corrects list membership. */
+function useStoreBooking(): (booking: ArtistBooking) => void {
+  const queryClient = useQueryClient();
+  return booking => {
+    queryClient.setQueryData<ArtistBooking>(bookingKeys.detail(booking.id), old => old && booking);
+    queryClient.setQueriesData<BookingPages>(
+      { queryKey: bookingKeys.lists },
+      data =>
+        data && {
+          ...data,
+          pages: data.pages.map(page => ({
+            ...page,
+            items: page.items.map(item => (item.id === booking.id ? booking : item)),
+          })),
+        },
+    );
+  };
+}
+
+export function useAcceptBooking(bookingId: string): UseMutationResult<ArtistBooking, Error, void> {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async () => (await api.acceptBooking({ path: { booking_id: bookingId } })).data,
+    onSuccess: useStoreBooking(),
+    meta: MUTATION_META,
+  });
+}
+
+/** The mutation's variable is the reason. */
+export function useEndBooking(
+  action: 'declineBooking' | 'cancelBooking',
+  bookingId: string,
+): UseMutationResult<ArtistBooking, Error, string> {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async (reason: string) =>
+      (await api[action]({ path: { booking_id: bookingId }, body: { reason } })).data,
+    onSuccess: useStoreBooking(),
+    meta: { ...MUTATION_META, hasInlineError: true },
+  });
+}

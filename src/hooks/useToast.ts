@@ -1,0 +1,12 @@
+import { useCallback } from 'react';
+
+import { useServices } from './useServices';
+import { type Toast, toastShown } from '../store/toastSlice';
+
+export function useToast(): (message: string, tone?: Toast['tone']) => void {
+  const { store } = useServices();
+  return useCallback(
+    (message, tone) => void store.dispatch(toastShown({ message, tone })),
+    [store],
+  );
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function NotificationListener(): null {
+  return null;
+}

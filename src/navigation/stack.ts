@@ -1,0 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { StackRoutes } from '../types/routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+export const STACK_OPTIONS = { headerShown: false };

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function AccountScreen(): null {
+  return null;
+}

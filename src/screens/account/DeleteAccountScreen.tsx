@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function DeleteAccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function DirectorAccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function GuidelinesScreen(): null {
+  return null;
+}

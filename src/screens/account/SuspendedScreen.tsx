@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function SuspendedScreen(): null {
+  return null;
+}

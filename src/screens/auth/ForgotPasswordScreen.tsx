@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ForgotPasswordScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ResetPasswordScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function SignUpScreen(): null {
+  return null;
+}

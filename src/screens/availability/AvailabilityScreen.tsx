@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function AvailabilityScreen(): null {
+  return null;
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+
+import { describeClash, describeClientHistory } from './bookingText';
+import { ExpiryTag } from './ExpiryTag';
+import { RequestActions } from './RequestActions';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CountBadge } from '../../components/CountBadge';
+import { Icon } from '../../components/Icon';
+import { InitialAvatar } from '../../components/InitialAvatar';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import type { ArtistBooking } from '../../generated';
+import { useTimeZone } from '../../hooks/queries/me';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { getDisplayStatus } from '../../utils/bookingStatus';
+import { formatMoney } from '../../utils/money';
+import { formatDate, formatTimeRange } from '../../utils/zonedTime';
+
+export function RequestCard({ booking }: { booking: ArtistBooking }): ReactElement {
+  const navigation = useNavigation();
+  const timeZone = useTimeZone();
+  const isPending = useCurrentTime(now => getDisplayStatus(booking, now) === 'requested');
+
+  return (
+    <Animated.View exiting={FadeOut.duration(150)}>
+      <Card role="group" aria-label={`Request from ${booking.clientFirstName}`}>
+        <Touchable
+          onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+          style={styles.summary}
+        >
+          <Row gap={12} style={styles.client}>
+            <InitialAvatar id={booking.clientId} name={booking.clientFirstName} />
+            <Column isFlexible>
+              <Row gap={6}>
+                <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+                  {booking.clientFirstName}
+                </AppText>
+                <CountBadge count={booking.unreadCount} />
+              </Row>
+              <AppText variant="secondary">{describeClientHistory(booking)}</AppText>
+            </Column>
+            <ExpiryTag expiresAt={booking.expiresAt} />
+          </Row>
+          <Row>
+            <Icon
+              name="calendar-blank-outline"
+              size={20}
+              color={isPending ? 'accent' : 'caption'}
+            />
+            <AppText
+              variant="bodyStrong"
+              color={isPending ? 'text' : 'secondary'}
+              style={styles.flexible}
+            >
+              {formatDate(booking.startAt, timeZone)},{' '}
+              {formatTimeRange(booking.startAt, booking.endAt, timeZone)}
+            </AppText>
+            <AppText variant="bodyStrong" color={isPending ? 'text' : 'secondary'}>
+              {formatMoney(booking.priceCents, booking.currency)}
+            </AppText>
+          </Row>
+          {booking.goalNote !== '' && (
+            <AppText variant="secondary" numberOfLines={4}>
+              “{booking.goalNote}”
+            </AppText>
+          )}
+          {isPending && booking.clash && (
+            <Row gap={6}>
+              <Icon name="alert-outline" size={16} color="warning" />
+              <AppText variant="caption" color="warning" style={styles.flexible}>
+                {describeClash(booking.clash)}
+              </AppText>
+            </Row>
+          )}
+        </Touchable>
+        {isPending && <RequestActions booking={booking} isCompact />}
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 8 },
+  client: { marginBottom: 4 },
+  name: { flexShrink: 1 },
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function CallScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function CameraTestScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ChatScreen(): null {
+  return null;
+}

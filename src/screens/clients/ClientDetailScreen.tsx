@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ClientDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ClientProfileEditorScreen(): null {
+  return null;
+}

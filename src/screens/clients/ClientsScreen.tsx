@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ClientsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function PostSessionScreen(): null {
+  return null;
+}

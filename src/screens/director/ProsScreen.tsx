@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ProsScreen(): null {
+  return null;
+}

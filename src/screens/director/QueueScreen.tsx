@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function QueueScreen(): null {
+  return null;
+}

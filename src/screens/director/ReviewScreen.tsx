@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ReviewScreen(): null {
+  return null;
+}

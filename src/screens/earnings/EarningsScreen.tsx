@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function EarningsScreen(): null {
+  return null;
+}

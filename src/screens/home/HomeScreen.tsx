@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function HomeScreen(): null {
+  return null;
+}

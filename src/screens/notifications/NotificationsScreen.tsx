@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function NotificationsScreen(): null {
+  return null;
+}

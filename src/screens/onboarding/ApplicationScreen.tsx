@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ApplicationScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ApplicationStatusScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ProfileSetupScreen(): null {
+  return null;
+}

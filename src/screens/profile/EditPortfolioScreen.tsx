@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function EditPortfolioScreen(): null {
+  return null;
+}

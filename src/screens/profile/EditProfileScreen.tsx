@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function EditProfileScreen(): null {
+  return null;
+}

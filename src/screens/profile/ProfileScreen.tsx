@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function ProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function TimeZonePrompt(): null {
+  return null;
+}

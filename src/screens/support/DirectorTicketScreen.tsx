@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function DirectorTicketScreen(): null {
+  return null;
+}

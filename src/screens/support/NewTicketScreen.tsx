@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function NewTicketScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function SupportInboxScreen(): null {
+  return null;
+}

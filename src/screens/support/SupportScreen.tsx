@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function SupportScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function TicketScreen(): null {
+  return null;
+}

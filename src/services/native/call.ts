@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+import type { CallPlatform } from '../../types/services/call';
+
+export function createNativeCallPlatform(): CallPlatform {
+  return {};
+}

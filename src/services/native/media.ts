@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+import type { MediaPlatform } from '../../types/services/media';
+
+export function createNativeMediaPlatform(): MediaPlatform {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type CallPlatform = Record<string, never>;

@@ -1,0 +1,1 @@
+export type PushPlatform = Record<string, never>;
