@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function CallSection(): null {
+  return null;
+}

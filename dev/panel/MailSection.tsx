@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function MailSection(): null {
+  return null;
+}

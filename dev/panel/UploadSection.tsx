@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function UploadSection(): null {
+  return null;
+}

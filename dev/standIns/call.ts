@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+import type { CallPlatform } from '../../src/types/services/call';
+
+export function createPreviewCallPlatform(): CallPlatform {
+  return {};
+}

@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+import type { MediaPlatform } from '../../src/types/services/media';
+
+export function createPreviewMediaPlatform(): MediaPlatform {
+  return {};
+}
