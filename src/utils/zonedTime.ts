@@ -80,5 +80,5 @@ export function formatDateTime(instant: Instant, timeZone: string): string {
 /** Formats "America/New_York" as "New York time". */
 export function formatTimeZone(timeZone: string): string {
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1);
-  return `${city.replaceAll('_', ' ')} time`;
+  return city === 'UTC' ? city : `${city.replaceAll('_', ' ')} time`;
 }

@@ -49,11 +49,11 @@ REQUESTS = [
     (
         "maya",
         "My foundation goes patchy by noon. I want a ten-minute routine that lasts.",
-        timedelta(hours=22),
+        timedelta(hours=22, minutes=8),
         0,
     ),
-    ("jules", "Ready to try a smoky eye for a gallery opening.", timedelta(hours=10), 1),
-    ("sofia", "Brows! I over-plucked.", timedelta(hours=1), 1),
+    ("jules", "Ready to try a smoky eye for a gallery opening.", timedelta(hours=9, minutes=55), 1),
+    ("sofia", "Brows! I over-plucked.", timedelta(minutes=80), 1),
     ("zara", "Something fresh for a job interview.", timedelta(hours=30), 2),
 ]
 # Every 9th past booking takes the next of these outcomes; the others are completed.
@@ -106,7 +106,7 @@ async def seed_sessions(context: SeedContext) -> None:
         booking = await factories.insert_booking(
             context.session,
             context.artists["amara"],
-            context.clients[generator.choice(RETURNING_CLIENTS)],
+            context.clients[RETURNING_CLIENTS[index * 4 % len(RETURNING_CLIENTS)]],
             start_at,
             status,
             created_at=min(start_at, context.now) - timedelta(days=3),

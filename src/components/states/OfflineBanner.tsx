@@ -11,11 +11,7 @@ export function OfflineBanner(): ReactElement | null {
   }
   return (
     <View style={styles.banner}>
-      <Notice
-        tone="warning"
-        icon="cloud-off-outline"
-        message="Offline. Reconnect to make changes."
-      />
+      <Notice tone="warning" icon="cloud-off-outline" message="Offline · showing saved data" />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { fonts } from '../../config/typography';
 export function Wordmark(): ReactElement {
   return (
     <View accessible role="heading" aria-label="Blush Hour">
-      <Svg width={250} height={56}>
+      <Svg width={250} height={56} fontWeight="normal">
         <Defs>
           <LinearGradient
             id="action"

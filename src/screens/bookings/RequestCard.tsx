@@ -24,6 +24,7 @@ export function RequestCard({ booking }: { booking: ArtistBooking }): ReactEleme
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const isPending = useCurrentTime(now => getDisplayStatus(booking, now) === 'requested');
+  const textColor = isPending ? 'text' : 'secondary';
 
   return (
     <Animated.View exiting={FadeOut.duration(150)}>
@@ -51,15 +52,15 @@ export function RequestCard({ booking }: { booking: ArtistBooking }): ReactEleme
               size={20}
               color={isPending ? 'accent' : 'caption'}
             />
-            <AppText
-              variant="bodyStrong"
-              color={isPending ? 'text' : 'secondary'}
-              style={styles.flexible}
-            >
-              {formatDate(booking.startAt, timeZone)},{' '}
-              {formatTimeRange(booking.startAt, booking.endAt, timeZone)}
-            </AppText>
-            <AppText variant="bodyStrong" color={isPending ? 'text' : 'secondary'}>
+            <Row isFlexible isWrapping gap={0}>
+              <AppText variant="bodyStrong" color={textColor}>
+                {formatDate(booking.startAt, timeZone)},{' '}
+              </AppText>
+              <AppText variant="bodyStrong" color={textColor}>
+                {formatTimeRange(booking.startAt, booking.endAt, timeZone)}
+              </AppText>
+            </Row>
+            <AppText variant="bodyStrong" color={textColor}>
               {formatMoney(booking.priceCents, booking.currency)}
             </AppText>
           </Row>

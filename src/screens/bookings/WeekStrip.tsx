@@ -38,12 +38,13 @@ export function WeekStrip(props: WeekStripProps): ReactElement {
 
   return (
     <FlatList
+      key={width}
       ref={listRef}
       data={mondays}
       keyExtractor={monday => monday}
       renderItem={({ item }) => <Week monday={item} width={width} {...props} />}
       getItemLayout={(_data, index) => ({ index, length: width, offset: index * width })}
-      initialScrollIndex={PAST_WEEK_COUNT}
+      initialScrollIndex={selectedIndex}
       initialNumToRender={1}
       windowSize={2}
       horizontal
