@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.artists.flags import flag_artist
 from app.bookings import rules
 from app.bookings.notices import notify_party
 from app.bookings.requests import decline_booking
 from app.bookings.state import change_booking_status, close_room, lock_booking, lock_own_booking
 from app.core.errors import ConflictError
-from app.models.artist_flag import ArtistFlag, FlagKind
+from app.models.artist_flag import FlagKind
 from app.models.booking import Booking, BookingStatus, Party
 from app.models.notification import NotificationKind
 
@@ -39,14 +40,7 @@ async def cancel_booking(
         raise ConflictError("already_started", "This session has already started.")
     await apply_cancellation(session, booking, party, reason, now)
     if party is Party.ARTIST and rules.is_late_cancellation(booking, now):
-        session.add(
-            ArtistFlag(
-                artist_id=booking.artist_id,
-                booking_id=booking.id,
-                kind=FlagKind.LATE_CANCELLATION,
-                created_at=now,
-            )
-        )
+        flag_artist(session, booking, FlagKind.LATE_CANCELLATION, now)
 
 
 async def end_open_bookings(

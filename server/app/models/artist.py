@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Index, String
+from sqlalchemy import ARRAY, Index, String, text
 from sqlmodel import Field, SQLModel
 
 from app.models.base import build_enum_type
@@ -31,7 +31,15 @@ class Currency(StrEnum):
 
 
 class Artist(SQLModel, table=True):
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(
+            "ix_artist_pro_name",
+            text("lower(display_name)"),
+            "id",
+            postgresql_where=text("status IN ('approved', 'suspended')"),
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     # NULL after account deletion: the anonymized row remains for the clients' history.

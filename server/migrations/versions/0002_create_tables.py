@@ -116,6 +116,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_artist_auth_subject")),
     )
     op.create_index(op.f("ix_artist_created_at_id"), "artist", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_artist_pro_name",
+        "artist",
+        [sa.literal_column("lower(display_name)"), "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('approved', 'suspended')"),
+    )
     op.create_table(
         "client",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -494,6 +501,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_refresh_token_account_id"), table_name="refresh_token")
     op.drop_table("refresh_token")
     op.drop_table("client")
+    op.drop_index(
+        "ix_artist_pro_name",
+        table_name="artist",
+        postgresql_where=sa.text("status IN ('approved', 'suspended')"),
+    )
     op.drop_index(op.f("ix_artist_created_at_id"), table_name="artist")
     op.drop_table("artist")
     op.drop_index(op.f("ix_notification_recipient_id_created_at_id"), table_name="notification")
