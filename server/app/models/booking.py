@@ -48,6 +48,12 @@ class Booking(SQLModel, table=True):
         Index(None, "artist_id", "client_id", "start_at"),
         Index(None, "client_id", "start_at", "id"),
         Index(None, "status", "start_at"),
+        Index(
+            "ix_booking_artist_unread",
+            "artist_id",
+            "start_at",
+            postgresql_where=text("artist_unread_count > 0"),
+        ),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

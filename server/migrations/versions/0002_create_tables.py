@@ -312,6 +312,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_booking_artist_unread",
+        "booking",
+        ["artist_id", "start_at"],
+        unique=False,
+        postgresql_where=sa.text("artist_unread_count > 0"),
+    )
+    op.create_index(
         op.f("ix_booking_client_id_start_at_id"),
         "booking",
         ["client_id", "start_at", "id"],
@@ -482,6 +489,11 @@ def downgrade() -> None:
     op.drop_table("client_record")
     op.drop_index(op.f("ix_booking_status_start_at"), table_name="booking")
     op.drop_index(op.f("ix_booking_client_id_start_at_id"), table_name="booking")
+    op.drop_index(
+        "ix_booking_artist_unread",
+        table_name="booking",
+        postgresql_where=sa.text("artist_unread_count > 0"),
+    )
     op.drop_index(op.f("ix_booking_artist_id_status_start_at"), table_name="booking")
     op.drop_index(op.f("ix_booking_artist_id_start_at_id"), table_name="booking")
     op.drop_index(op.f("ix_booking_artist_id_client_id_start_at"), table_name="booking")
