@@ -5,6 +5,7 @@ import { NotificationListener } from './NotificationListener';
 import { SignedInStack } from './SignedInStack';
 import { Screen } from '../components/layout/Screen';
 import { ScrollContent } from '../components/layout/ScrollContent';
+import { NoteDraftProvider } from '../components/notes/NoteDraftProvider';
 import { QueryFallback } from '../components/states/QueryFallback';
 import { CardSkeleton } from '../components/states/Skeleton';
 import { TextButton } from '../components/TextButton';
@@ -34,13 +35,15 @@ export function SignedInNavigator(): ReactElement {
   return (
     <MeContext value={meQuery.data}>
       <UploadProvider>
-        {/* A new status discards the navigation history and opens that status's entry route. */}
-        <NavigationRoot key={meQuery.data.status}>
-          <SignedInStack />
-          <UploadIndicator />
-          <NotificationListener />
-          <TimeZonePrompt />
-        </NavigationRoot>
+        <NoteDraftProvider>
+          {/* A new status discards the navigation history and opens that status's entry route. */}
+          <NavigationRoot key={meQuery.data.status}>
+            <SignedInStack />
+            <UploadIndicator />
+            <NotificationListener />
+            <TimeZonePrompt />
+          </NavigationRoot>
+        </NoteDraftProvider>
       </UploadProvider>
     </MeContext>
   );

@@ -13,7 +13,9 @@ class ChangedResource(StrEnum):
     ACCOUNT = "account"
     APPLICATION = "application"
     BOOKING = "booking"
+    CLIENT = "client"
     MESSAGES = "messages"
+    NOTE = "note"
     NOTIFICATION = "notification"
     TICKET = "ticket"
 
@@ -25,7 +27,7 @@ class ReadyEvent(ApiModel):
 
 
 class ChangeEvent(ApiModel):
-    """Names a resource to refetch. For `messages`, `id` is the booking's id."""
+    """Names a resource to refetch. For `messages` and `note`, `id` is the booking's id."""
 
     type: Literal["change"] = "change"
     resource: ChangedResource
