@@ -10,6 +10,7 @@ export function buildArtist(fields: Partial<OwnArtist> = {}): OwnArtist {
     isAcceptingBookings: true,
     suspensionReason: null,
     displayName: 'Amara Okafor',
+    avatarUrl: null,
     bio: '',
     specialties: ['everyday'],
     priceCents: 6500,
