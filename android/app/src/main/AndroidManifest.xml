@@ -14,7 +14,6 @@
   <uses-permission android:name="android.permission.BLUETOOTH_ADMIN" android:maxSdkVersion="30" />
   <uses-permission android:name="android.permission.BLUETOOTH_CONNECT" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
-  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CAMERA" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
 
   <!-- Merged from libraries and unused: pictures come from the system picker, and reminders are inexact alarms. -->
@@ -67,7 +66,7 @@
     <!-- Keeps the microphone during a call in the background. Notifee's own type, shortService, ends after 3 minutes. -->
     <service
       android:name="app.notifee.core.ForegroundService"
-      android:foregroundServiceType="camera|microphone"
+      android:foregroundServiceType="microphone"
       android:exported="false"
       tools:replace="android:foregroundServiceType" />
 
