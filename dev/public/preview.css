@@ -19,6 +19,10 @@ body:not([data-page='panel']) * {
 body:not([data-page='panel']) :is(input, textarea):focus {
   outline: none;
 }
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
 
 .workspace {
   display: flex;

@@ -8,6 +8,7 @@ export const API_URL = 'http://127.0.0.1:9';
 export interface RouteInput {
   params: Record<string, string>;
   query: URLSearchParams;
+  headers: Headers;
   body: any;
 }
 
@@ -30,6 +31,7 @@ export function defineRoute<Body>(
     const result = await resolve({
       params: params as RouteInput['params'],
       query: new URL(request.url).searchParams,
+      headers: request.headers,
       body: text ? JSON.parse(text) : undefined,
     });
     if (result instanceof Response) {
