@@ -3,11 +3,27 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
+interface DiscardChangesGuardProps {
+  hasChanges: boolean;
+  /** Called before the screen is left. */
+  onDiscard?(): void;
+}
+
 /** Asks before the user leaves the screen while `hasChanges` is true. */
-export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+export function DiscardChangesGuard({
+  hasChanges,
+  onDiscard,
+}: DiscardChangesGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  function handleDiscard(): void {
+    onDiscard?.();
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
 
   return (
     <ConfirmDialog
@@ -17,7 +33,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={handleDiscard}
       onCancel={() => setBlockedAction(null)}
     />
   );
