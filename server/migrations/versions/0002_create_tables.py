@@ -428,6 +428,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_artist_flag_artist_id"), "artist_flag", ["artist_id"], unique=False)
     op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("blocked", sa.Boolean(), nullable=False),
+        sa.Column("blocked_spans", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["booking_id"], ["booking.id"], name=op.f("fk_message_booking_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "booking_id",
+            "idempotency_key",
+            name=op.f("uq_message_sender_id_booking_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_message_booking_id_sent_at_id"),
+        "message",
+        ["booking_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "session_note",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -480,6 +505,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("support_ticket")
     op.drop_table("session_note")
+    op.drop_index(op.f("ix_message_booking_id_sent_at_id"), table_name="message")
+    op.drop_table("message")
     op.drop_index(op.f("ix_artist_flag_artist_id"), table_name="artist_flag")
     op.drop_table("artist_flag")
     op.drop_table("portfolio_image")

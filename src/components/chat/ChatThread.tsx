@@ -1,6 +1,26 @@
-// UNIMPLEMENTED
-import type { ArtistBooking } from '../../generated';
+import type { ReactElement } from 'react';
 
-export function ChatThread(_props: { booking: ArtistBooking }): null {
-  return null;
+import { BookingChat } from './BookingChat';
+import type { ArtistBooking } from '../../generated';
+import { useTimeZone } from '../../hooks/queries/me';
+import { ARTIST_CHAT_ROUTES } from '../../hooks/queries/messages';
+
+interface ChatThreadProps {
+  booking: ArtistBooking;
+  /** Messages stay unread while this is false. */
+  isVisible?: boolean;
+}
+
+/** The artist's side of a booking's chat. It fills its parent, which adds the bottom inset. */
+export function ChatThread({ booking, isVisible = true }: ChatThreadProps): ReactElement {
+  return (
+    <BookingChat
+      booking={booking}
+      routes={ARTIST_CHAT_ROUTES}
+      userId={booking.artistId}
+      otherPartyName={booking.clientFirstName}
+      timeZone={useTimeZone()}
+      isVisible={isVisible}
+    />
+  );
 }
