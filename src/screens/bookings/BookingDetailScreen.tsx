@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BookingBrief } from './BookingBrief';
 import { BookingSummary } from './BookingSummary';
-import { describeClash, describeOutcome } from './bookingText';
+import { describeClash } from './bookingText';
 import { CancelBookingRow } from './CancelBookingRow';
 import { RequestActions } from './RequestActions';
 import { AppText } from '../../components/AppText';
+import { BookingBrief } from '../../components/bookings/BookingBrief';
 import { JoinButton } from '../../components/bookings/JoinButton';
 import { Card } from '../../components/Card';
 import { SensitivitiesNotice } from '../../components/clients/SensitivitiesNotice';
@@ -23,6 +23,7 @@ import { useBooking } from '../../hooks/queries/bookings';
 import { useTimeZone } from '../../hooks/queries/me';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../types/routes';
+import { describeOutcome } from '../../utils/bookingOutcome';
 import { getDisplayStatus, getRoomState } from '../../utils/bookingStatus';
 import { formatTime } from '../../utils/zonedTime';
 

@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 
 import { SECOND_MS } from '../../utils/duration';
 
+export const CLOSE_UNAUTHORIZED = 4401;
+
 const SOCKET_OPEN = 1;
 const CLOSE_ABNORMAL = 1006;
 const MIN_RECONNECT_DELAY_MS = 250;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
 import type { ArtistBooking } from '../../generated';
 import { splitProductList } from '../../utils/text';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Column, Row } from '../Stack';
+import { Tag } from '../Tag';
 
 /** What the client wrote in her request. */
 export function BookingBrief({ booking }: { booking: ArtistBooking }): ReactElement {
