@@ -1,3 +1,16 @@
-from app.jobs import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from sqlmodel import col, delete
+
+from app.jobs import Job
+from app.models.account import RefreshToken
+from app.resources import Resources
+
+
+async def remove_expired_tokens(resources: Resources) -> None:
+    now = resources.clock()
+    async with resources.open_transaction() as session:
+        await session.exec(delete(RefreshToken).where(col(RefreshToken.expires_at) <= now))
+
+
+JOBS = [Job(remove_expired_tokens, timedelta(hours=1))]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
 from app.models.base import build_enum_type
@@ -26,7 +26,24 @@ class NotificationKind(StrEnum):
 
 
 class Notification(SQLModel, table=True):
-    __table_args__ = (Index(None, "recipient_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "recipient_id", "created_at", "id"),
+        Index(
+            "ix_notification_unread",
+            "recipient_id",
+            "created_at",
+            postgresql_where=text("read_at IS NULL"),
+        ),
+        Index(None, "mail_due_at", postgresql_where=text("mail_due_at IS NOT NULL")),
+        Index(
+            "uq_notification_reminder",
+            "subject_id",
+            "kind",
+            "recipient_id",
+            unique=True,
+            postgresql_where=text("kind IN ('reminder_24_hours', 'reminder_15_minutes')"),
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     # An Artist.id or a Client.id.
@@ -37,4 +54,8 @@ class Notification(SQLModel, table=True):
     # The id of the booking or ticket that `kind` refers to.
     subject_id: UUID | None = None
     created_at: datetime
+    # When a device reported that it had displayed the notification.
+    acknowledged_at: datetime | None = None
     read_at: datetime | None = None
+    # The next attempt to send the fallback e-mail; NULL when none is owed.
+    mail_due_at: datetime | None = None

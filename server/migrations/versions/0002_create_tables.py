@@ -24,6 +24,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_account_email")),
     )
     op.create_table(
+        "device_registration",
+        sa.Column("push_player_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.String(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("push_player_id", name=op.f("pk_device_registration")),
+    )
+    op.create_index(
+        op.f("ix_device_registration_user_id"), "device_registration", ["user_id"], unique=False
+    )
+    op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
@@ -54,14 +65,37 @@ def upgrade() -> None:
         sa.Column("body", sa.String(), nullable=False),
         sa.Column("subject_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        op.f("ix_notification_mail_due_at"),
+        "notification",
+        ["mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_notification_recipient_id_created_at_id"),
         "notification",
         ["recipient_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_notification_unread",
+        "notification",
+        ["recipient_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        "uq_notification_reminder",
+        "notification",
+        ["subject_id", "kind", "recipient_id"],
+        unique=True,
+        postgresql_where=sa.text("kind IN ('reminder_24_hours', 'reminder_15_minutes')"),
     )
     op.create_table(
         "artist",
@@ -138,6 +172,30 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_client")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_client_auth_subject")),
+    )
+    op.create_table(
+        "password_reset",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("code_hash", sa.String(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failure_window_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["account.id"],
+            name=op.f("fk_password_reset_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_password_reset")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_mail_due_at"),
+        "password_reset",
+        ["mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
     )
     op.create_table(
         "refresh_token",
@@ -539,6 +597,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_refresh_token_expires_at"), table_name="refresh_token")
     op.drop_index(op.f("ix_refresh_token_account_id"), table_name="refresh_token")
     op.drop_table("refresh_token")
+    op.drop_index(
+        op.f("ix_password_reset_mail_due_at"),
+        table_name="password_reset",
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
+    op.drop_table("password_reset")
     op.drop_table("client")
     op.drop_index(
         "ix_artist_pro_name",
@@ -547,6 +611,23 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_artist_created_at_id"), table_name="artist")
     op.drop_table("artist")
+    op.drop_index(
+        "uq_notification_reminder",
+        table_name="notification",
+        postgresql_where=sa.text("kind IN ('reminder_24_hours', 'reminder_15_minutes')"),
+    )
+    op.drop_index(
+        "ix_notification_unread",
+        table_name="notification",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_index(op.f("ix_notification_recipient_id_created_at_id"), table_name="notification")
+    op.drop_index(
+        op.f("ix_notification_mail_due_at"),
+        table_name="notification",
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
     op.drop_table("notification")
+    op.drop_index(op.f("ix_device_registration_user_id"), table_name="device_registration")
+    op.drop_table("device_registration")
     op.drop_table("account")

@@ -1,4 +1,30 @@
-// UNIMPLEMENTED
-export function AccountScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { AccountSummary } from './AccountSummary';
+import { AccountLinks } from '../../components/account/AccountLinks';
+import { Card } from '../../components/Card';
+import { NavigationHeader } from '../../components/layout/NavigationHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ListRow } from '../../components/ListRow';
+import { NotificationPermissionRow } from '../../components/notifications/NotificationPermissionRow';
+import type { ScreenProps } from '../../types/routes';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  return (
+    <Screen hasGlow header={<NavigationHeader title="Account" />}>
+      <ScrollContent>
+        <AccountSummary />
+        <Card isList>
+          <ListRow
+            icon="bell-outline"
+            title="Notifications"
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <NotificationPermissionRow />
+        </Card>
+        <AccountLinks />
+      </ScrollContent>
+    </Screen>
+  );
 }

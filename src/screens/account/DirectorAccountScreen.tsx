@@ -1,4 +1,18 @@
-// UNIMPLEMENTED
-export function DirectorAccountScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { AccountSummary } from './AccountSummary';
+import { AccountLinks } from '../../components/account/AccountLinks';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TitleHeader } from '../../components/layout/TitleHeader';
+
+export function DirectorAccountScreen(): ReactElement {
+  return (
+    <Screen hasGlow header={<TitleHeader title="Account" />}>
+      <ScrollContent>
+        <AccountSummary />
+        <AccountLinks />
+      </ScrollContent>
+    </Screen>
+  );
 }
