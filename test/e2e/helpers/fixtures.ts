@@ -6,10 +6,11 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { DECLINED_TIME_ZONE_KEY } from '../../../src/services/account/storageKeys';
 import { logIn } from './backend';
 import { API_URL, PREVIEW_URL } from './environment';
 import { buildSignInEntries } from '../../../dev/signInEntries';
-import { API_URL_KEY, type PreviewApp } from '../../../dev/storageKeys';
+import { API_URL_KEY, getStoragePrefix, type PreviewApp } from '../../../dev/storageKeys';
 
 export interface OpenOptions extends BrowserContextOptions {
   /** Initial localStorage entries; see dev/storageKeys.ts. */
@@ -26,12 +27,15 @@ export const test = base.extend<{
   openArtistApp: OpenApp;
   openClientApp: OpenApp;
 }>({
-  async openPreview({ browser }, use) {
+  async openPreview({ browser, timezoneId }, use) {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
     await use(app => async (user, { storage, prepare, ...contextOptions } = {}) => {
       const entries = {
         [API_URL_KEY]: API_URL,
+        // Keeps the time zone prompt closed when the user's zone is not the browser's.
+        [getStoragePrefix(app, 'plain') + DECLINED_TIME_ZONE_KEY]:
+          contextOptions.timezoneId ?? timezoneId ?? '',
         ...(user && buildSignInEntries(app, await logIn(user))),
         ...storage,
       };
