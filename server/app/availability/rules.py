@@ -26,6 +26,11 @@ def get_weekday(day: date) -> int:
     return day.isoweekday() % 7
 
 
+def get_day_start(day: date, zone: ZoneInfo) -> datetime:
+    """Return the first instant of `day` in `zone`, in UTC."""
+    return datetime.combine(day, time(), zone).astimezone(UTC)
+
+
 def merge_intervals(intervals: Iterable[Interval]) -> list[Interval]:
     merged: list[Interval] = []
     for interval in sorted(intervals):
