@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 
 from app.resources import Resources
 from dev.database import connect_to_server, drop_database, prepare_database
+from dev.mail import create_dev_mailer
 from dev.seed.run import seed_if_empty
 from dev.settings import DATA_DIRECTORY, DevSettings
 
@@ -56,6 +57,7 @@ def prepare_environment(
         drop_database(settings.sqlalchemy_url)
         if settings.media_directory.resolve().is_relative_to(DATA_DIRECTORY.resolve()):
             shutil.rmtree(settings.media_directory, ignore_errors=True)
+            shutil.rmtree(create_dev_mailer(settings).directory, ignore_errors=True)
     settings.media_directory.mkdir(parents=True, exist_ok=True)
     prepare_database(settings.sqlalchemy_url)
     asyncio.run(seed_database(settings))

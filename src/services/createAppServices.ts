@@ -4,6 +4,7 @@ import type { Api } from '../generated';
 import { type AppStore, createStore } from '../store/createStore';
 import { toastShown } from '../store/toastSlice';
 import type { PlatformServices } from '../types/services/platform';
+import type { PushService } from '../types/services/push';
 import { SECOND_MS } from '../utils/duration';
 import { type AccountManager, createAccountManager } from './account/accountManager';
 import { createTokenManager, type TokenManager } from './account/tokenManager';
@@ -15,6 +16,8 @@ import { createBearerInterceptor } from './http/bearerInterceptor';
 import { createClockInterceptor } from './http/clockInterceptor';
 import { createApi } from './http/createApi';
 import { createErrorInterceptor } from './http/errorInterceptor';
+import { createLocalNotifier, type LocalNotifier } from './push/localNotifier';
+import { createPushService } from './push/pushService';
 import { createEventStream, type EventStream } from './realtime/eventStream';
 import { buildSocketUrl } from './realtime/reconnectingSocket';
 import { createServerClock, type ServerClock } from './serverClock';
@@ -30,6 +33,8 @@ export interface AppServices extends PlatformServices {
   account: AccountManager;
   connection: ConnectionMonitor;
   events: EventStream;
+  pushService: PushService;
+  notifier: LocalNotifier;
   clock: ServerClock;
   queryClient: QueryClient;
   store: AppStore;
@@ -74,6 +79,10 @@ export function createAppServices(platform: PlatformServices): AppServices {
     refetchChangedQueries(queryClient, event.type === 'change' ? [event.resource] : undefined),
   );
 
+  const pushService = createPushService({ api, events, plainStorage });
+  const notifier = createLocalNotifier({ push: platform.push, plainStorage, clock });
+  account.onSignOut(notifier.clear);
+
   return {
     ...platform,
     api,
@@ -82,6 +91,8 @@ export function createAppServices(platform: PlatformServices): AppServices {
     account,
     connection,
     events,
+    pushService,
+    notifier,
     clock,
     queryClient,
     store,

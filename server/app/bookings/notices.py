@@ -41,6 +41,14 @@ def format_local_time(instant: datetime, time_zone: str) -> str:
     return f"{local_time:%a} {local_time.day} {local_time:%b} at {hour}:{local_time:%M %p}"
 
 
+def format_notice(
+    kind: NotificationKind, name: str, start_at: datetime, time_zone: str
+) -> tuple[str, str]:
+    """Return the title and the body."""
+    title, body = TEMPLATES[kind]
+    return title.format(name=name), body.format(time=format_local_time(start_at, time_zone))
+
+
 async def notify_party(
     session: AsyncSession, booking: Booking, recipient: Party, kind: NotificationKind, now: datetime
 ) -> None:
@@ -50,13 +58,13 @@ async def notify_party(
         name, time_zone = client.first_name, artist.time_zone
     else:
         name, time_zone = artist.display_name, client.time_zone
-    title, body = TEMPLATES[kind]
+    title, body = format_notice(kind, name, booking.start_at, time_zone)
     create_notification(
         session,
         recipient_id=get_user_id(booking, recipient),
         kind=kind,
-        title=title.format(name=name),
-        body=body.format(time=format_local_time(booking.start_at, time_zone)),
+        title=title,
+        body=body,
         subject_id=booking.id,
         now=now,
     )
