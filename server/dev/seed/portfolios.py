@@ -3,13 +3,13 @@ from dev.seed.context import SeedContext
 
 # Artist key to the look number of her avatar and those of her portfolio.
 LOOKS = {
-    "amara": (1, [2, 4, 7, 1, 9, 6, 11, 12]),
-    "lena": (3, [8, 3, 10, 5]),
-    "rosa": (6, [11, 6, 9, 2, 12]),
-    "imani": (7, [1, 4, 7, 10, 2, 9]),
-    "yuki": (5, [5, 8, 12, 3]),
-    "chloe": (10, [3, 10, 6]),
-    "dana": (12, [9, 12, 4, 8]),
+    "amara": (5, [1, 4, 7, 2, 9, 6, 11, 12]),
+    "lena": (6, [12, 3, 8, 9]),
+    "rosa": (1, [10, 7, 4, 2, 8]),
+    "imani": (3, [3, 6, 4, 5, 1, 2]),
+    "yuki": (4, [4, 8, 12, 10]),
+    "chloe": (9, [6, 11, 2]),
+    "dana": (12, [8, 12, 5, 7]),
 }
 
 

@@ -1,4 +1,4 @@
-import type { OwnArtist } from '../../../src/generated';
+import type { ArtistApplication, OwnArtist, PortfolioItem } from '../../../src/generated';
 
 export function buildArtist(fields: Partial<OwnArtist> = {}): OwnArtist {
   return {
@@ -18,6 +18,26 @@ export function buildArtist(fields: Partial<OwnArtist> = {}): OwnArtist {
     sessionMinutes: 60,
     timeZone: 'America/New_York',
     createdAt: '2026-06-01T12:00:00Z',
+    ...fields,
+  };
+}
+
+export function buildPortfolioItem(id: string): PortfolioItem {
+  const url = `https://images.example.com/${id}.jpg`;
+  return { id, width: 900, height: 1200, url, thumbnailUrl: url };
+}
+
+export function buildApplication(fields: Partial<ArtistApplication> = {}): ArtistApplication {
+  return {
+    id: 'application-1',
+    artistId: buildArtist().id,
+    status: 'submitted',
+    socialHandles: [{ platform: 'instagram', handle: 'amara.paints' }],
+    reviewerId: null,
+    rejectReason: null,
+    submittedAt: '2027-01-08T21:12:00Z',
+    openedAt: null,
+    decidedAt: null,
     ...fields,
   };
 }
