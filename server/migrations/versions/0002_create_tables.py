@@ -464,6 +464,25 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "screenshot_upload",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_path", sa.String(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artist.id"], name=op.f("fk_screenshot_upload_artist_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_screenshot_upload")),
+        sa.UniqueConstraint(
+            "artist_id",
+            "idempotency_key",
+            name=op.f("uq_screenshot_upload_artist_id_idempotency_key"),
+        ),
+    )
+    op.create_table(
         "artist_flag",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("artist_id", sa.Uuid(), nullable=False),
@@ -542,6 +561,8 @@ def upgrade() -> None:
         ),
         sa.Column("description", sa.String(), nullable=False),
         sa.Column("screenshot_path", sa.String(), nullable=True),
+        sa.Column("screenshot_width", sa.Integer(), nullable=True),
+        sa.Column("screenshot_height", sa.Integer(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -549,7 +570,9 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["artist_id"], ["artist.id"], name=op.f("fk_support_ticket_artist_id")
         ),
@@ -557,16 +580,68 @@ def upgrade() -> None:
             ["booking_id"], ["booking.id"], name=op.f("fk_support_ticket_booking_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_support_ticket")),
+        sa.UniqueConstraint(
+            "artist_id", "idempotency_key", name=op.f("uq_support_ticket_artist_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_ticket_artist_id_updated_at_id"),
+        "support_ticket",
+        ["artist_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_ticket_status_updated_at_id"),
+        "support_ticket",
+        ["status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "support_reply",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_director", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["artist.id"], name=op.f("fk_support_reply_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_ticket.id"],
+            name=op.f("fk_support_reply_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_reply")),
+        sa.UniqueConstraint(
+            "ticket_id",
+            "author_id",
+            "idempotency_key",
+            name=op.f("uq_support_reply_ticket_id_author_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_reply_ticket_id_sent_at_id"),
+        "support_reply",
+        ["ticket_id", "sent_at", "id"],
+        unique=False,
     )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_support_reply_ticket_id_sent_at_id"), table_name="support_reply")
+    op.drop_table("support_reply")
+    op.drop_index(op.f("ix_support_ticket_status_updated_at_id"), table_name="support_ticket")
+    op.drop_index(op.f("ix_support_ticket_artist_id_updated_at_id"), table_name="support_ticket")
     op.drop_table("support_ticket")
     op.drop_table("session_note")
     op.drop_index(op.f("ix_message_booking_id_sent_at_id"), table_name="message")
     op.drop_table("message")
     op.drop_index(op.f("ix_artist_flag_artist_id"), table_name="artist_flag")
     op.drop_table("artist_flag")
+    op.drop_table("screenshot_upload")
     op.drop_table("portfolio_image")
     op.drop_index(op.f("ix_director_action_artist_id_created_at_id"), table_name="director_action")
     op.drop_table("director_action")
