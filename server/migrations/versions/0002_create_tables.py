@@ -391,6 +391,8 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("label", sa.String(), nullable=False),
         sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.Column("sort_name", sa.String(), server_default="", nullable=False),
+        sa.Column("search_text", sa.String(), server_default="", nullable=False),
         sa.Column("first_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("session_count", sa.Integer(), nullable=False),
         sa.Column("last_session_at", sa.DateTime(timezone=True), nullable=True),
@@ -403,7 +405,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("artist_id", "client_id", name=op.f("pk_client_record")),
     )
     op.create_index(
+        "ix_client_record_blocked",
+        "client_record",
+        ["artist_id", "sort_name", "client_id"],
+        unique=False,
+        postgresql_where=sa.text("is_blocked"),
+    )
+    op.create_index(
         op.f("ix_client_record_client_id"), "client_record", ["client_id"], unique=False
+    )
+    op.create_index(
+        "ix_client_record_name",
+        "client_record",
+        ["artist_id", "sort_name", "client_id"],
+        unique=False,
+        postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_client_record_recent",
+        "client_record",
+        [
+            "artist_id",
+            sa.literal_column("coalesce(last_session_at, first_accepted_at)"),
+            "client_id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_client_record_session_count",
+        "client_record",
+        [
+            "artist_id",
+            "session_count",
+            sa.literal_column("coalesce(last_session_at, first_accepted_at)"),
+            "client_id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.create_table(
         "director_action",
@@ -505,6 +544,61 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_artist_flag_artist_id"), "artist_flag", ["artist_id"], unique=False)
     op.create_table(
+        "client_profile",
+        sa.Column("artist_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "skin_tone",
+            sa.Enum(
+                "porcelain",
+                "fair",
+                "light",
+                "medium",
+                "tan",
+                "dark",
+                "deep",
+                "rich",
+                name="skintone",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "undertone",
+            sa.Enum(
+                "cool", "neutral", "warm", "olive", name="undertone", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "skin_type",
+            sa.Enum(
+                "dry",
+                "normal",
+                "combination",
+                "oily",
+                name="skintype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sensitivities", sa.String(), nullable=False),
+        sa.Column("shade_matches", sa.String(), nullable=False),
+        sa.Column("general_notes", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id", "client_id"],
+            ["client_record.artist_id", "client_record.client_id"],
+            name=op.f("fk_client_profile_artist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("artist_id", "client_id", name=op.f("pk_client_profile")),
+    )
+    op.create_index(
+        op.f("ix_client_profile_client_id"), "client_profile", ["client_id"], unique=False
+    )
+    op.create_table(
         "message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -535,6 +629,8 @@ def upgrade() -> None:
         sa.Column("booking_id", sa.Uuid(), nullable=False),
         sa.Column("private_notes", sa.String(), nullable=False),
         sa.Column("recommended_products", sa.String(), nullable=False),
+        sa.Column("private_notes_version", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("recommended_products_version", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["booking.id"], name=op.f("fk_session_note_booking_id")
         ),
@@ -639,13 +735,35 @@ def downgrade() -> None:
     op.drop_table("session_note")
     op.drop_index(op.f("ix_message_booking_id_sent_at_id"), table_name="message")
     op.drop_table("message")
+    op.drop_index(op.f("ix_client_profile_client_id"), table_name="client_profile")
+    op.drop_table("client_profile")
     op.drop_index(op.f("ix_artist_flag_artist_id"), table_name="artist_flag")
     op.drop_table("artist_flag")
     op.drop_table("screenshot_upload")
     op.drop_table("portfolio_image")
     op.drop_index(op.f("ix_director_action_artist_id_created_at_id"), table_name="director_action")
     op.drop_table("director_action")
+    op.drop_index(
+        "ix_client_record_session_count",
+        table_name="client_record",
+        postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_client_record_recent",
+        table_name="client_record",
+        postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_client_record_name",
+        table_name="client_record",
+        postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_client_record_client_id"), table_name="client_record")
+    op.drop_index(
+        "ix_client_record_blocked",
+        table_name="client_record",
+        postgresql_where=sa.text("is_blocked"),
+    )
     op.drop_table("client_record")
     op.drop_index(op.f("ix_booking_status_start_at"), table_name="booking")
     op.drop_index(op.f("ix_booking_client_id_start_at_id"), table_name="booking")

@@ -1,4 +1,14 @@
-// UNIMPLEMENTED
-export function SensitivitiesNotice(_props: { clientId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { useBeautyProfile } from '../../hooks/queries/clients';
+import { Notice } from '../Notice';
+
+/** Renders nothing when the client has none, so a failure to load them is stated. */
+export function SensitivitiesNotice({ clientId }: { clientId: string }): ReactElement {
+  const { data: profile, isError, isPaused } = useBeautyProfile(clientId);
+  if (!profile && (isError || isPaused)) {
+    return <Notice message="Sensitivities can't be checked right now." />;
+  }
+  const sensitivities = profile?.sensitivities;
+  return <Notice tone="warning" message={sensitivities && `Sensitivities: ${sensitivities}`} />;
 }
