@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
 import { useMe } from '../hooks/queries/me';
@@ -7,8 +7,6 @@ import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { useNotificationSubject } from '../hooks/useNotificationSubject';
 import { useServices } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
-import { createLocalNotifier } from '../services/push/localNotifier';
-import { createPushService } from '../services/push/pushService';
 import { startReminderSync } from '../services/push/reminderSync';
 import type { PushMessage } from '../types/services/push';
 
@@ -18,15 +16,12 @@ export function NotificationListener(): ReactElement | null {
 }
 
 function ArtistNotificationListener(): null {
-  const services = useServices();
-  const { push, account } = services;
+  const { api, events, push, pushService, notifier } = useServices();
   const { status } = useMe();
   const isOnline = useIsOnline();
   const { isGranted } = useNotificationPermission();
   const { isSubjectOpen, openSubject } = useNotificationSubject();
   const showToast = useToast();
-  const [pushService] = useState(() => createPushService(services));
-  const [notifier] = useState(() => createLocalNotifier(services));
 
   const handlePress = useEffectEvent(openSubject);
   const handleMessage = useEffectEvent(async (message: PushMessage): Promise<boolean> => {
@@ -47,10 +42,9 @@ function ArtistNotificationListener(): null {
 
   useEffect(() => pushService.onMessage(message => handleMessage(message)), [pushService]);
   useEffect(() => push.onPress(target => handlePress(target)), [push]);
-  useEffect(() => account.onSignOut(notifier.clear), [account, notifier]);
   useEffect(
-    () => (isGranted ? startReminderSync({ ...services, notifier }) : undefined),
-    [isGranted, notifier, services],
+    () => (isGranted ? startReminderSync({ api, events, notifier }) : undefined),
+    [isGranted, api, events, notifier],
   );
   useEffect(() => {
     if (isOnline) {

@@ -23,4 +23,4 @@ async def delete_account(
 ) -> None:
     """A wrong password is 422, because an app answers 401 by refreshing and repeating."""
     await resources.rate_limiter.count_request(DELETION_LIMIT, user.account_id)
-    await service.delete_account(session, user, body.password, now)
+    await service.delete_account(session, resources.storage, user, body.password, now)

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, delete, select, union_all, update
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.tokens import REFRESH_TOKEN_LIFETIME
@@ -36,10 +36,8 @@ async def send_reminders(resources: Resources) -> None:
 
 
 async def find_user_email(session: AsyncSession, user_id: UUID) -> str | None:
-    account_ids = union_all(
-        select(Artist.auth_subject).filter_by(id=user_id),
-        select(Client.auth_subject).filter_by(id=user_id),
-    )
+    artist_account_ids = select(Artist.auth_subject).filter_by(id=user_id)
+    account_ids = artist_account_ids.union_all(select(Client.auth_subject).filter_by(id=user_id))
     statement = select(Account.email).where(col(Account.id).in_(account_ids))
     return (await session.exec(statement)).first()
 

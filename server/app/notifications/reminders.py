@@ -9,7 +9,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.principal import Principal, Role
-from app.bookings.notices import TEMPLATES, format_local_time, notify_party
+from app.bookings.notices import format_notice, notify_party
 from app.bookings.state import lock_booking
 from app.bookings.statements import NOW, has_status
 from app.core.database import fetch_rows
@@ -87,12 +87,12 @@ async def list_upcoming_reminders(
     reminders = []
     for row in await fetch_rows(session, statement, {"user_id": user.id, "now": now}):
         for rule in REMINDER_RULES:
-            title, body = TEMPLATES[rule.kind]
+            title, body = format_notice(rule.kind, row["name"], row["start_at"], user.time_zone)
             reminders.append(
                 UpcomingReminder(
                     kind=rule.kind,
-                    title=title.format(name=row["name"]),
-                    body=body.format(time=format_local_time(row["start_at"], user.time_zone)),
+                    title=title,
+                    body=body,
                     subject_id=row["id"],
                     due_at=row["start_at"] - rule.due_before_start,
                 )
