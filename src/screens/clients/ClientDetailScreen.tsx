@@ -6,6 +6,7 @@ import { BlockedClientRow } from './BlockedClientRow';
 import { ClientActions } from './ClientActions';
 import { ClientOverview } from './ClientOverview';
 import { HistoryCard } from './HistoryCard';
+import { NextSessionCard } from './NextSessionCard';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
@@ -24,6 +25,7 @@ export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): Reac
   const clientQuery = useClientDetail(clientId);
   const profileQuery = useBeautyProfile(clientId);
   const historyQuery = useClientHistory(clientId);
+  const previousNotes = historyQuery.data?.find(entry => entry.privateNotes)?.privateNotes;
   const actions = clientQuery.data && <ClientActions client={clientQuery.data} />;
 
   return (
@@ -37,6 +39,9 @@ export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): Reac
             ListHeaderComponent={
               <Column gap={10} style={styles.header}>
                 <ClientOverview client={client} />
+                {client.nextSession && (
+                  <NextSessionCard session={client.nextSession} previousNotes={previousNotes} />
+                )}
                 {client.isBlocked && (
                   <Card isList>
                     <BlockedClientRow

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,17 +5,16 @@ import { useShortDate } from './useShortDate';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { InitialAvatar } from '../../components/InitialAvatar';
-import { ListRow } from '../../components/ListRow';
 import { Column } from '../../components/Stack';
-import type { ClientDetail, ClientNextSession } from '../../generated';
-import { useMe, useTimeZone } from '../../hooks/queries/me';
+import type { ClientDetail } from '../../generated';
+import { useMe } from '../../hooks/queries/me';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useToday } from '../../hooks/useToday';
-import { formatRelativeDay } from '../../utils/calendarDay';
 import { formatMoney } from '../../utils/money';
-import { formatDate, formatTime, getCalendarDay, isSupportedTimeZone } from '../../utils/zonedTime';
+import { formatDate, formatTime, isSupportedTimeZone } from '../../utils/zonedTime';
 
-/** The client's name, local time, totals and next session. */
+const MAX_DISPLAY_NAME_LENGTH = 16;
+
+/** The client's name, local time and totals. */
 export function ClientOverview({ client }: { client: ClientDetail }): ReactElement {
   const { currency, timeZone } = useMe();
   const formatShortDate = useShortDate();
@@ -30,8 +28,12 @@ export function ClientOverview({ client }: { client: ClientDetail }): ReactEleme
   return (
     <>
       <Column style={styles.identity}>
-        <InitialAvatar id={client.id} name={client.firstName} size={72} />
-        <AppText variant="display" role="heading" isCentered>
+        <InitialAvatar id={client.id} name={client.firstName} size={64} />
+        <AppText
+          variant={client.firstName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          role="heading"
+          isCentered
+        >
           {client.firstName}
         </AppText>
         {client.label ? <AppText isCentered>{client.label}</AppText> : null}
@@ -50,7 +52,6 @@ export function ClientOverview({ client }: { client: ClientDetail }): ReactEleme
         />
         <Statistic label="Total" value={totals.join('\n') || formatMoney(0, currency)} />
       </Card>
-      {client.nextSession && <NextSessionCard session={client.nextSession} />}
     </>
   );
 }
@@ -65,23 +66,6 @@ function Statistic({ label, value }: { label: string; value: string }): ReactEle
         {label}
       </AppText>
     </Column>
-  );
-}
-
-function NextSessionCard({ session }: { session: ClientNextSession }): ReactElement {
-  const navigation = useNavigation();
-  const timeZone = useTimeZone();
-  const day = formatRelativeDay(getCalendarDay(session.startAt, timeZone), useToday());
-  return (
-    <Card isList>
-      <ListRow
-        icon="calendar-heart-outline"
-        iconColor="accent"
-        title={`Next: ${day}, ${formatTime(session.startAt, timeZone)}`}
-        subtitle={session.goalNote}
-        onPress={() => navigation.navigate('BookingDetail', { bookingId: session.id })}
-      />
-    </Card>
   );
 }
 

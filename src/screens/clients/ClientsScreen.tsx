@@ -4,24 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { BlockedClientsButton } from './BlockedClientsButton';
 import { ClientRow } from './ClientRow';
-import { useDebouncedValue } from './useDebouncedValue';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
-import { TextField } from '../../components/form/TextField';
-import { IconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/form/SearchField';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { TitleHeader } from '../../components/layout/TitleHeader';
 import { Column } from '../../components/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
 import { CardSkeleton } from '../../components/states/Skeleton';
-import { colors } from '../../config/colors';
 import { GUTTER } from '../../config/layout';
 import type { ClientSort } from '../../generated';
 import { useClients } from '../../hooks/queries/clients';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
-const SEARCH_DELAY_MS = 200;
-const MAX_SEARCH_LENGTH = 100;
 const SORT_OPTIONS = [
   { value: 'recent', label: 'Recent' },
   { value: 'name', label: 'Name' },
@@ -32,14 +28,13 @@ export function ClientsScreen(): ReactElement {
   const navigation = useNavigation();
   const [sort, setSort] = useState<ClientSort>('recent');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim());
   const query = useClients(sort, search);
   // The previous result may stand in only for a result that is on its way, and only if it has rows.
   const isPlaceholderMisleading =
     query.isPlaceholderData && (query.isPaused || query.data?.length === 0);
   const clients = isPlaceholderMisleading ? undefined : query.data;
   const hasNoClients = clients?.length === 0 && search === '' && searchText === '';
-  const clearSearch = (): void => setSearchText('');
 
   return (
     <Screen
@@ -51,25 +46,10 @@ export function ClientsScreen(): ReactElement {
     >
       {!hasNoClients && (
         <Column gap={12} style={styles.controls}>
-          <TextField
+          <SearchField
             label="Search by name or label"
-            icon="magnify"
             value={searchText}
             onChangeText={setSearchText}
-            maxLength={MAX_SEARCH_LENGTH}
-            autoCorrect={false}
-            returnKeyType="search"
-            trailing={
-              searchText !== '' && (
-                <IconButton
-                  icon="close-circle"
-                  label="Clear search"
-                  color="caption"
-                  onPress={clearSearch}
-                  style={styles.clearButton}
-                />
-              )
-            }
           />
           <ChipGroup label="Sort by" options={SORT_OPTIONS} value={sort} onChange={setSort} />
         </Column>
@@ -99,7 +79,11 @@ export function ClientsScreen(): ReactElement {
               title="No matches"
               message={`No name or label contains “${search}”.`}
             >
-              <Button label="Show all clients" variant="secondary" onPress={clearSearch} />
+              <Button
+                label="Show all clients"
+                variant="secondary"
+                onPress={() => setSearchText('')}
+              />
             </EmptyState>
           )
         }
@@ -110,5 +94,4 @@ export function ClientsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: GUTTER, paddingBottom: 10 },
-  clearButton: { marginRight: -12, backgroundColor: colors.transparent },
 });
