@@ -15,6 +15,7 @@ import { ServicesContext, useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 import { createAppServices } from '../services/createAppServices';
 import { ToastHost } from './overlays/ToastHost';
+import { ErrorBoundary } from './states/ErrorBoundary';
 import type { PlatformServices } from '../types/services/platform';
 
 interface AppProvidersProps {
@@ -35,7 +36,10 @@ export function AppProviders({ platform, children }: AppProvidersProps): ReactEl
               <QueryClientProvider client={services.queryClient}>
                 <ServiceLifecycle />
                 <PaperProvider theme={paperTheme}>
-                  {(areFontsLoaded || fontError) && children}
+                  {/* Cached data may be what a screen failed to render. */}
+                  <ErrorBoundary onReset={() => services.queryClient.clear()}>
+                    {(areFontsLoaded || fontError) && children}
+                  </ErrorBoundary>
                   <ToastHost />
                 </PaperProvider>
               </QueryClientProvider>

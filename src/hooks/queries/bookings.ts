@@ -1,6 +1,4 @@
 import {
-  type InfiniteData,
-  type QueryClient,
   useInfiniteQuery,
   useMutation,
   type UseMutationResult,
@@ -9,31 +7,29 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { ArtistBooking, DayCount, ListBookingsData } from '../../generated';
+import type { ArtistBooking, DayCount } from '../../generated';
 import type { MutationMeta, QueryMeta } from '../../types/queryMeta';
 import { useServices } from '../useServices';
-import { getPagingOptions, type Page, type PagedQuery } from './paging';
-
-export type BookingFilter = Omit<NonNullable<ListBookingsData['query']>, 'cursor'>;
-type BookingPages = InfiniteData<Page<ArtistBooking>>;
-
-const bookingKeys = {
-  lists: ['bookings', 'list'],
-  list: (filter: BookingFilter) => [...bookingKeys.lists, filter],
-  detail: (bookingId: string) => ['bookings', 'detail', bookingId],
-  dayCounts: (from: string, to: string) => ['bookings', 'dayCounts', from, to],
-};
+import {
+  type BookingFilter,
+  bookingKeys,
+  type BookingPages,
+  findCachedBooking,
+  findCoveringList,
+} from './bookingCache';
+import { getPagingOptions, type PagedQuery } from './paging';
 
 const QUERY_META: QueryMeta = { changedBy: ['booking', 'messages'], isPersisted: true };
 const MUTATION_META: MutationMeta = { changes: ['booking'] };
 
 export function useBookings(filter: BookingFilter): PagedQuery<ArtistBooking> {
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   return useInfiniteQuery({
     ...getPagingOptions<ArtistBooking>(),
     queryKey: bookingKeys.list(filter),
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await api.listBookings({ query: { ...filter, cursor }, signal })).data,
+    placeholderData: () => findCoveringList(queryClient, filter),
     meta: QUERY_META,
   });
 }
@@ -42,24 +38,14 @@ export function usePendingRequests(): PagedQuery<ArtistBooking> {
   return useBookings({ status: ['requested'], sort: 'expiry', limit: 100 });
 }
 
-function findListedBooking(queryClient: QueryClient, bookingId: string): ArtistBooking | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: bookingKeys.lists })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(query => (query.state.data as BookingPages | undefined)?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(booking => booking.id === bookingId);
-}
-
-/** Starts from the copy in a cached list, so the booking opens at once and offline. */
+/** Starts from the copy in a cached list or on Home, so the booking opens at once and offline. */
 export function useBooking(bookingId: string): UseQueryResult<ArtistBooking> {
   const { api, queryClient } = useServices();
   return useQuery({
     queryKey: bookingKeys.detail(bookingId),
     queryFn: async ({ signal }) =>
       (await api.getBooking({ path: { booking_id: bookingId }, signal })).data,
-    initialData: () => findListedBooking(queryClient, bookingId),
+    initialData: () => findCachedBooking(queryClient, bookingId),
     initialDataUpdatedAt: 1,
     meta: QUERY_META,
   });
