@@ -624,6 +624,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "room_connection",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "party",
+            sa.Enum("artist", "client", name="party", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("instance_id", sa.String(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_off", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("renewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_left", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["booking.id"],
+            name=op.f("fk_room_connection_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_connection")),
+    )
+    op.create_index(
+        op.f("ix_room_connection_booking_id"), "room_connection", ["booking_id"], unique=False
+    )
+    op.create_table(
         "session_note",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -693,6 +721,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "media_interval",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["room_connection.id"],
+            name=op.f("fk_media_interval_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_interval")),
+    )
+    op.create_index(
+        op.f("ix_media_interval_connection_id"), "media_interval", ["connection_id"], unique=False
+    )
+    op.create_table(
         "support_reply",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("ticket_id", sa.Uuid(), nullable=False),
@@ -729,10 +774,14 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_support_reply_ticket_id_sent_at_id"), table_name="support_reply")
     op.drop_table("support_reply")
+    op.drop_index(op.f("ix_media_interval_connection_id"), table_name="media_interval")
+    op.drop_table("media_interval")
     op.drop_index(op.f("ix_support_ticket_status_updated_at_id"), table_name="support_ticket")
     op.drop_index(op.f("ix_support_ticket_artist_id_updated_at_id"), table_name="support_ticket")
     op.drop_table("support_ticket")
     op.drop_table("session_note")
+    op.drop_index(op.f("ix_room_connection_booking_id"), table_name="room_connection")
+    op.drop_table("room_connection")
     op.drop_index(op.f("ix_message_booking_id_sent_at_id"), table_name="message")
     op.drop_table("message")
     op.drop_index(op.f("ix_client_profile_client_id"), table_name="client_profile")

@@ -1,0 +1,113 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { StrokeOverlay } from './StrokeOverlay';
+import { useViewSize } from './useViewSize';
+import { type VideoSource, VideoTile } from './VideoTile';
+import type { CallService } from '../../types/services/call';
+import {
+  clampZoom,
+  getVideoSize,
+  type Point,
+  scaleZoom,
+  type Size,
+  toFramePoint,
+  type VideoFit,
+  type Zoom,
+} from '../../utils/videoGeometry';
+
+const PORTRAIT_FRAME: Size = { width: 720, height: 1280 };
+
+interface VideoStageProps {
+  call: CallService;
+  source: VideoSource;
+  fit: VideoFit;
+  zoom: SharedValue<Zoom>;
+  /** Strokes belong to the client's video, and are shown on no other. */
+  hasStrokes: boolean;
+  /** One finger draws instead of moving the video. */
+  isDrawing?: boolean;
+}
+
+/** The large video, with pinch to zoom and the pointer. */
+export function VideoStage({
+  call,
+  source,
+  fit,
+  zoom,
+  hasStrokes,
+  isDrawing = false,
+}: VideoStageProps): ReactElement {
+  const [viewport, onLayout] = useViewSize();
+  const [frameSize, setFrameSize] = useState(PORTRAIT_FRAME);
+  const strokeId = useSharedValue(0);
+  const videoSize = getVideoSize(frameSize, viewport, fit);
+
+  function getVisibleZoom(): Zoom {
+    'worklet';
+    return clampZoom(zoom.get(), videoSize, viewport);
+  }
+
+  function drawPoint(touch: Point): void {
+    const point = toFramePoint(touch, getVisibleZoom(), videoSize, viewport);
+    if (point) {
+      call.sendAnnotation({ strokeId: strokeId.get(), ...point });
+    }
+  }
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    zoom.set(scaleZoom(getVisibleZoom(), scaleChange, { x: focalX, y: focalY }, viewport));
+  });
+  const pan = Gesture.Pan()
+    .minPointers(isDrawing ? 2 : 1)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { scale, x, y } = getVisibleZoom();
+      zoom.set({ scale, x: x + changeX, y: y + changeY });
+    });
+  const draw = Gesture.Pan()
+    .withTestId('draw')
+    .enabled(isDrawing)
+    .maxPointers(1)
+    .minDistance(0)
+    .runOnJS(true)
+    .onBegin(touch => {
+      strokeId.set(id => id + 1);
+      drawPoint(touch);
+    })
+    .onUpdate(drawPoint);
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = clampZoom(zoom.get(), videoSize, viewport);
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, draw)}>
+      <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
+        <Animated.View style={[videoSize, zoomStyle]}>
+          <VideoTile
+            source={source}
+            onFrameSizeChange={size => size.width > 0 && size.height > 0 && setFrameSize(size)}
+          />
+          <StrokeOverlay
+            call={call}
+            isVisible={hasStrokes}
+            videoSize={videoSize}
+            isMirrored={source.isMirrored}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
