@@ -17,9 +17,13 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
 
+// Node fires a longer timer at once. A test that moves Date.now can produce one.
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
 // The query cache's garbage collection timers last for days, and would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) =>
+    setTimeout(callback, Math.min(delayMs, MAX_TIMER_DELAY_MS)).unref(),
   clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: timer => clearInterval(timer),
