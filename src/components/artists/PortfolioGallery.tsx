@@ -34,12 +34,18 @@ function buildColumns(images: PortfolioItem[]): GalleryCell[][] {
   return [left.cells, right.cells];
 }
 
+interface PortfolioGalleryProps {
+  images: PortfolioItem[];
+  /** Limits the grid. The viewer still pages through all of `images`. */
+  visibleCount?: number;
+}
+
 /** A masonry grid for a ScrollContent. A portfolio is too short to need virtualization. */
-export function PortfolioGallery({ images }: { images: PortfolioItem[] }): ReactElement {
+export function PortfolioGallery({ images, visibleCount }: PortfolioGalleryProps): ReactElement {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   return (
     <Row style={styles.grid}>
-      {buildColumns(images).map((cells, columnIndex) => (
+      {buildColumns(images.slice(0, visibleCount)).map((cells, columnIndex) => (
         <Column key={columnIndex} isFlexible gap={8}>
           {cells.map(({ image, index, aspectRatio }) => (
             <Touchable
