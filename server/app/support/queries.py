@@ -30,6 +30,7 @@ SELECT_TICKETS: Select[Any] = (
         col(Artist.avatar_path),
         col(Account.email).label("artist_email"),
         col(Client.first_name).label("client_first_name"),
+        col(Booking.client_id),
         col(Booking.start_at),
         EFFECTIVE_STATUS.label("booking_status"),
     )
@@ -51,6 +52,7 @@ def build_screenshot(path: str, width: int, height: int, signer: ImageUrlSigner)
 
 def add_ticket_details(row: Row, signer: ImageUrlSigner) -> Row:
     booking = {
+        "client_id": row["client_id"],
         "client_first_name": row["client_first_name"],
         "start_at": row["start_at"],
         "status": row["booking_status"],

@@ -37,6 +37,7 @@ class UploadedScreenshot(Screenshot):
 
 
 class TicketBooking(ApiModel):
+    client_id: UUID
     client_first_name: str
     start_at: datetime
     status: BookingStatus

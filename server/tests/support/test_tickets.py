@@ -38,6 +38,7 @@ async def test_ticket_describes_its_booking(factory, artist, client):
 
     assert ticket["bookingId"] == str(booking.id)
     assert ticket["booking"] == {
+        "clientId": str(client.id),
         "clientFirstName": "Priya",
         "startAt": "2027-02-03T10:00:00Z",
         "status": "confirmed",

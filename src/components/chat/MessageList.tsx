@@ -18,15 +18,15 @@ interface MessageListProps {
   /** Newest first. */
   messages: ThreadMessage[];
   timeZone: string;
-  /** Places a thread that is shorter than the list at the top. */
-  isTopAligned?: boolean;
+  /** Shown above the oldest message. With it, a short thread starts at the top of the list. */
+  header?: ReactNode;
   renderMessage(message: ThreadMessage): ReactNode;
   ref: Ref<FlatList<ThreadMessage>>;
 }
 
 /** An inverted list that loads older messages as the user scrolls up. */
 export function MessageList(props: MessageListProps): ReactElement {
-  const { query, messages, timeZone, isTopAligned, renderMessage, ref } = props;
+  const { query, messages, timeZone, header, renderMessage, ref } = props;
   const today = useCurrentTime(now => getCalendarDay(now, timeZone));
 
   function loadOlderMessages(): void {
@@ -62,9 +62,10 @@ export function MessageList(props: MessageListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       nestedScrollEnabled
-      contentContainerStyle={[styles.content, isTopAligned && styles.topAligned]}
+      contentContainerStyle={[styles.content, Boolean(header) && styles.topAligned]}
       ListFooterComponent={
         <>
+          {!query.hasNextPage && header}
           {query.isFetchingNextPage && (
             <ActivityIndicator color={colors.accent} style={styles.spinner} />
           )}

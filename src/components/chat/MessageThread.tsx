@@ -28,7 +28,8 @@ interface MessageThreadProps {
   /** Replaces the composer. */
   readOnlyNotice?: string;
   emptyState?: ReactNode;
-  isTopAligned?: boolean;
+  /** Shown above the oldest message. */
+  header?: ReactNode;
 }
 
 /** The messages and the composer of a chat or a support ticket. It fills its parent. */
@@ -67,7 +68,7 @@ export function MessageThread(props: MessageThreadProps): ReactElement {
           query={query}
           messages={messages}
           timeZone={props.timeZone}
-          isTopAligned={props.isTopAligned}
+          header={props.header}
           renderMessage={message => (
             <>
               <MessageBubble message={message} senderName={props.otherPartyName} />

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { BookingPicker } from './BookingPicker';
+import { formatBooking } from './ticketText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlays/Sheet';
+import { useBooking } from '../../hooks/queries/bookings';
+import { useTimeZone } from '../../hooks/queries/me';
+
+interface BookingFieldProps {
+  bookingId: string | null;
+  onChange(bookingId: string | null): void;
+}
+
+export function BookingField({ bookingId, onChange }: BookingFieldProps): ReactElement {
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
+
+  return (
+    <Card isList>
+      {bookingId ? (
+        <LinkedBookingRow bookingId={bookingId} onRemove={() => onChange(null)} />
+      ) : (
+        <ListRow
+          icon="calendar-plus-outline"
+          title="Link a session (optional)"
+          onPress={openPicker}
+        />
+      )}
+      <Sheet
+        isVisible={isPickerVisible}
+        title="Which session?"
+        onClose={() => setIsPickerVisible(false)}
+      >
+        <BookingPicker
+          onPick={pickedId => {
+            onChange(pickedId);
+            setIsPickerVisible(false);
+          }}
+        />
+      </Sheet>
+    </Card>
+  );
+}
+
+function LinkedBookingRow(props: { bookingId: string; onRemove(): void }): ReactElement {
+  const { data: booking } = useBooking(props.bookingId);
+  const timeZone = useTimeZone();
+  return (
+    <ListRow
+      icon="calendar-outline"
+      title="Linked session"
+      subtitle={booking && formatBooking(booking, timeZone)}
+      trailing={<IconButton icon="close" label="Remove session" onPress={props.onRemove} />}
+    />
+  );
+}

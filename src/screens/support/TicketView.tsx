@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CloseTicketButton } from './CloseTicketButton';
+import { TicketScreenshot } from './TicketScreenshot';
+import { CATEGORY_APPEARANCE, getArtistName, TICKET_STATUS_APPEARANCE } from './ticketText';
+import { AppText } from '../../components/AppText';
+import { MessageThread } from '../../components/chat/MessageThread';
+import { ThreadKeyboardView } from '../../components/chat/ThreadKeyboardView';
+import type { ThreadMessage } from '../../components/chat/threadMessage';
+import { NavigationHeader } from '../../components/layout/NavigationHeader';
+import { Screen } from '../../components/layout/Screen';
+import { Column } from '../../components/Stack';
+import { QueryContent } from '../../components/states/QueryContent';
+import { tones } from '../../config/colors';
+import type { Ticket, TicketReply } from '../../generated';
+import { useMe } from '../../hooks/queries/me';
+import { useTicket, useTicketOutbox, useTicketReplies } from '../../hooks/queries/tickets';
+
+interface TicketViewProps {
+  ticketId: string;
+  /** Shown above the thread. */
+  renderSummary(ticket: Ticket): ReactNode;
+}
+
+/** A ticket's screen, for its artist or a director. */
+export function TicketView({ ticketId, renderSummary }: TicketViewProps): ReactElement {
+  const { role, timeZone } = useMe();
+  const isDirector = role === 'director';
+  const ticketQuery = useTicket(ticketId);
+  const replyQuery = useTicketReplies(ticketId);
+  const outbox = useTicketOutbox(ticketId, replyQuery.data);
+
+  /** The description is the thread's first message, shown once the oldest reply has loaded. */
+  function listMessages(ticket: Ticket, replies: TicketReply[]): ThreadMessage[] {
+    const messages = replies.map(reply => ({
+      ...reply,
+      isOwn: reply.isFromDirector === isDirector,
+    }));
+    const description = {
+      id: ticket.id,
+      body: ticket.description,
+      sentAt: ticket.createdAt,
+      isOwn: !isDirector,
+      attachment: ticket.screenshot && <TicketScreenshot screenshot={ticket.screenshot} />,
+    };
+    return replyQuery.hasNextPage ? messages : [...messages, description];
+  }
+
+  return (
+    <Screen header={<TicketHeader ticket={ticketQuery.data} />}>
+      <QueryContent query={ticketQuery}>
+        {ticket => (
+          <ThreadKeyboardView>
+            <MessageThread
+              key={ticketId}
+              threadId={ticketId}
+              query={replyQuery}
+              storedMessages={replyQuery.data && listMessages(ticket, replyQuery.data)}
+              outbox={outbox}
+              otherPartyName={isDirector ? getArtistName(ticket) : 'Support'}
+              composerLabel="Write a reply"
+              timeZone={timeZone}
+              readOnlyNotice={ticket.status === 'closed' ? 'This ticket is closed.' : undefined}
+              header={<Column gap={8}>{renderSummary(ticket)}</Column>}
+            />
+          </ThreadKeyboardView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function TicketHeader({ ticket }: { ticket: Ticket | undefined }): ReactElement {
+  if (!ticket) {
+    return <NavigationHeader title="Ticket" />;
+  }
+  const status = TICKET_STATUS_APPEARANCE[ticket.status];
+  return (
+    <NavigationHeader action={<CloseTicketButton ticket={ticket} />}>
+      <Column style={styles.title}>
+        <AppText variant="section" role="heading" numberOfLines={1}>
+          {CATEGORY_APPEARANCE[ticket.category].label}
+        </AppText>
+        <AppText variant="status" color={tones[status.tone].foreground} aria-live="polite">
+          {status.label}
+        </AppText>
+      </Column>
+    </NavigationHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { alignItems: 'center' },
+});

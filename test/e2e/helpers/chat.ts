@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, pressButton } from './fixtures';
+
+/** Opens Booking detail of the artist's only upcoming booking. */
+export async function openUpcomingBooking(page: Page): Promise<void> {
+  await openTab(page, 'Schedule');
+  await pressButton(page, /, .* Confirmed/);
+}
+
+export async function openChat(page: Page): Promise<void> {
+  await openUpcomingBooking(page);
+  await pressButton(page, /^Chat/);
+}
+
+/** Works in a chat and in a ticket. */
+export async function sendMessage(page: Page, body: string): Promise<void> {
+  await page.getByRole('textbox', { name: /^Message |^Write a reply/ }).fill(body);
+  await pressButton(page, 'Send');
+}
+
+export async function attachScreenshot(page: Page): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a screenshot');
+  await (await fileChooser).setFiles('src/assets/looks/look-03.jpg');
+  await page.getByRole('button', { name: 'Remove screenshot' }).waitFor();
+}
