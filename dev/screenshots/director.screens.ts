@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen, failRequests, stallRequests } from './capture';
 import { createArtist, devApi } from '../../test/e2e/helpers/backend';
+import { findQueueCard } from '../../test/e2e/helpers/director';
 import { API_URL } from '../../test/e2e/helpers/environment';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 
@@ -70,10 +71,7 @@ test('an applicant with a long name', async ({ openArtistApp }) => {
     socialHandles: [{ platform: 'youtube', handle: 'maximiliana.alexandrina.makeup' }],
   });
   const page = await openArtistApp(DIRECTOR);
-  const card = page.getByRole('button', { name: LONG_NAME });
-  await page.getByRole('button', { name: /^Imani Cole/ }).hover();
-  await page.mouse.wheel(0, 5000);
-  await expect(card).toBeVisible();
+  const card = await findQueueCard(page, LONG_NAME);
   await captureScreen(page, 'director-queue-long-name');
   await card.click();
   await captureScreen(page, 'director-review-long-name');

@@ -11,7 +11,7 @@ from sqlalchemy import (
     bindparam,
     exists,
     func,
-    or_,
+    literal,
     select,
     tuple_,
 )
@@ -19,6 +19,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.artists.queries import add_avatar_url
+from app.clients.search import fold_text
 from app.core.database import fetch_rows
 from app.core.pagination import build_page, decode_cursor
 from app.core.schemas import Text
@@ -30,6 +31,7 @@ from app.models.artist_flag import ArtistFlag, FlagKind
 
 NAME_SORT_KEY: TypeAdapter[tuple[Text, UUID]] = TypeAdapter(tuple[Text, UUID])
 SORT_NAME = func.lower(Artist.display_name)
+SEARCH_TEXT = fold_text(col(Artist.display_name) + " " + col(Account.email))
 IS_OPEN_FLAG = (col(ArtistFlag.artist_id) == Artist.id) & col(ArtistFlag.dismissed_at).is_(None)
 # Rendered inline, so that a prepared statement's plan can use the partial index ix_artist_pro_name.
 ROSTER_STATUSES: BindParameter[Any] = bindparam(
@@ -61,12 +63,7 @@ async def list_roster(
 ) -> RosterPage:
     statement = FILTERED_STATEMENTS[query.filter]
     if query.search:
-        statement = statement.where(
-            or_(
-                col(Artist.display_name).icontains(query.search, autoescape=True),
-                col(Account.email).icontains(query.search, autoescape=True),
-            )
-        )
+        statement = statement.where(func.strpos(SEARCH_TEXT, fold_text(literal(query.search))) > 0)
     if query.cursor:
         cursor_key = decode_cursor(query.cursor, NAME_SORT_KEY)
         statement = statement.where(tuple_(SORT_NAME, col(Artist.id)) > cursor_key)

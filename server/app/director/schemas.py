@@ -38,7 +38,7 @@ class RosterFilter(StrEnum):
 
 class RosterQuery(PageQuery):
     search: Annotated[Text, Field(max_length=100)] = Field(
-        default="", description="Part of a name or an e-mail address, in any case."
+        default="", description="Part of a name or an e-mail address. Ignores case and accents."
     )
     filter: RosterFilter = RosterFilter.ALL
 

@@ -30,7 +30,7 @@ async def test_roster_holds_only_approved_and_suspended_artists(factory, list_al
 @pytest.mark.parametrize(
     ("search", "expected_names"),
     [
-        (" DELG ", ["Rosa Delgado"]),
+        (" DÉLG ", ["Rosa Delgado"]),
         ("studio@", ["Rosa Delgado"]),
         ("%", ["100% Glam"]),
         ("_", []),
