@@ -34,7 +34,7 @@ export const sheetAppearance = {
 export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const topInset = useSafeAreaInsets().top + 16;
-  const paddingBottom = useHomeBarInset();
+  const marginBottom = useHomeBarInset();
 
   useEffect(() => {
     if (!isVisible) {
@@ -82,7 +82,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.content, { paddingBottom }]}
+          style={[styles.content, { marginBottom }]}
         >
           <Row>
             <AppText variant="title" role="heading" style={styles.title}>
