@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createArtist, createClientUser, createUserApi } from '../../test/e2e/helpers/backend';
+import {
+  createArtist,
+  createClientUser,
+  createUserApi,
+  devApi,
+} from '../../test/e2e/helpers/backend';
+import { API_URL } from '../../test/e2e/helpers/environment';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
 import { BUSY_ARTIST } from '../testAccounts';
@@ -109,4 +115,17 @@ test('inbox without data', async ({ openArtistApp }) => {
   await pressButton(failingPage, /^Notifications/);
   await expect(failingPage.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(failingPage, 'notifications-error');
+});
+
+test('reset e-mail and the panel that shows it', async ({ openArtistApp }) => {
+  const { email } = await createArtist();
+  const page = await openArtistApp();
+  await page.request.post(`${API_URL}/auth/forgot`, { data: { email } });
+  await page.goto('/index.html');
+  await page.getByText(`Reset your password (to ${email})`).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'panel-mail');
+  const { data: allMail } = await devApi.get('/mail', { params: { recipient: email } });
+  await page.goto('about:blank');
+  await page.setContent(allMail[0].html);
+  await captureScreen(page, 'reset-mail');
 });

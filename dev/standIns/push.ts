@@ -10,7 +10,7 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 // Only the Open button takes clicks, so a banner never blocks the header below it.
 const BANNER_HTML = `
   <section role="status" aria-label="Notification" style="padding: 12px 16px; border-radius: 20px;
-      background: #f2f2f7f2; color: #131313; font: 14px/1.35 system-ui, sans-serif;
+      background: ${colors.text}; color: ${colors.background}; font: 14px/1.35 system-ui, sans-serif;
       box-shadow: 0 8px 24px ${colors.shadow}">
     <button aria-label="Open notification" style="float: right; margin: 0 44px 0 8px; border: 0;
       padding: 6px 12px; border-radius: 99px; background: ${colors.accent};

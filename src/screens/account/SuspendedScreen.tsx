@@ -39,14 +39,14 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
         ) : null}
         <Card isList>
           <ListRow
-            icon="hand-heart-outline"
-            title="Community guidelines"
-            onPress={() => navigation.navigate('Guidelines')}
-          />
-          <ListRow
             icon="account-circle-outline"
             title="Account"
             onPress={() => navigation.navigate('Account')}
+          />
+          <ListRow
+            icon="hand-heart-outline"
+            title="Community guidelines"
+            onPress={() => navigation.navigate('Guidelines')}
           />
         </Card>
       </ScrollContent>

@@ -36,12 +36,12 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { kind, title, body, createdAt, readAt } = notification;
-  const time = formatTime(createdAt, useTimeZone());
+  const receivedText = `Received ${formatTime(createdAt, useTimeZone())}`;
   const isUnread = readAt === null;
 
   return (
     <Card
-      aria-label={[isUnread && 'Unread', title, body, time].filter(Boolean).join(', ')}
+      aria-label={[isUnread && 'Unread', title, body, receivedText].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.card}
     >
@@ -54,7 +54,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           {isUnread && <View style={styles.unreadDot} />}
         </Row>
         <AppText variant="secondary">{body}</AppText>
-        <AppText variant="caption">{time}</AppText>
+        <AppText variant="caption">{receivedText}</AppText>
       </Column>
     </Card>
   );
