@@ -14,6 +14,9 @@ BOOKING_HORIZON = timedelta(days=90)
 # Expansion starts this long before `now` whatever range is requested, so that an interval that
 # spans several days has the same start, and the same slots, in every request.
 EXPANSION_LOOKBACK = timedelta(days=8)
+# Every current zone changes its offset at a multiple of this step.
+OFFSET_CHANGE_STEP = timedelta(minutes=15)
+ONE_DAY = timedelta(days=1)
 
 
 class Interval(NamedTuple):
@@ -69,13 +72,45 @@ def expand_day(
     return intervals
 
 
-def convert_to_utc(wall_time: datetime, zone: ZoneInfo, fold: int) -> datetime:
-    """A `wall_time` that a DST change skips becomes the instant of the change."""
-    while True:
-        instant = wall_time.replace(tzinfo=zone, fold=fold).astimezone(UTC)
-        if instant.astimezone(zone).replace(tzinfo=None) == wall_time:
-            return instant
-        wall_time += timedelta(minutes=1)
+def get_utc_offset(instant: datetime, zone: ZoneInfo) -> timedelta:
+    return instant.astimezone(zone).utcoffset() or timedelta()
+
+
+def list_offset_periods(zone: ZoneInfo, span: Interval) -> list[tuple[Interval, timedelta]]:
+    """Split `span` at each change of `zone`'s UTC offset, and pair each part with its offset."""
+    periods = []
+    start = instant = span.start
+    while instant < span.end:
+        offset = get_utc_offset(start, zone)
+        while instant < span.end and get_utc_offset(instant + ONE_DAY, zone) == offset:
+            instant += ONE_DAY
+        while instant < span.end and get_utc_offset(instant, zone) == offset:
+            instant += OFFSET_CHANGE_STEP
+        periods.append((Interval(start, instant), offset))
+        start = instant
+    return periods
+
+
+def convert_to_utc(wall_intervals: Sequence[Interval], zone: ZoneInfo) -> list[Interval]:
+    """Return the instants whose wall time is in `wall_intervals`, which are sorted.
+
+    A wall time that a DST change skips has no instant, and one that it repeats has two.
+    """
+    if not wall_intervals:
+        return []
+    span = Interval(
+        get_day_start(wall_intervals[0].start.date() - ONE_DAY, zone),
+        get_day_start(wall_intervals[-1].end.date() + ONE_DAY, zone),
+    )
+    intervals = [
+        Interval(
+            max(start.replace(tzinfo=UTC) - offset, period.start),
+            min(end.replace(tzinfo=UTC) - offset, period.end),
+        )
+        for period, offset in list_offset_periods(zone, span)
+        for start, end in wall_intervals
+    ]
+    return merge_intervals(interval for interval in intervals if interval.start < interval.end)
 
 
 def expand_open_intervals(
@@ -93,13 +128,7 @@ def expand_open_intervals(
     for day_index in range((last_day - first_day).days + 1):
         day = first_day + timedelta(days=day_index)
         wall_intervals += expand_day(day, weekly_rows[get_weekday(day)], exception_rows[day])
-
-    # In a repeated hour, the later start and the earlier end keep the interval inside her hours.
-    intervals = [
-        Interval(convert_to_utc(start, zone, fold=1), convert_to_utc(end, zone, fold=0))
-        for start, end in merge_intervals(wall_intervals)
-    ]
-    return merge_intervals(interval for interval in intervals if interval.start < interval.end)
+    return convert_to_utc(merge_intervals(wall_intervals), zone)
 
 
 def compute_slots(
@@ -128,7 +157,8 @@ def compute_slots(
     for interval in expand_open_intervals(rows, zone, first_day, last_day):
         start = interval.start
         while start + duration <= interval.end and start < range_end:
-            if start >= earliest_start and is_free(start):
+            # A request for a slot that starts at `now` would already be expired.
+            if start >= earliest_start and start > now and is_free(start):
                 slots.append(start)
             start += SLOT_STEP
     return slots

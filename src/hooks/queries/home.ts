@@ -4,12 +4,13 @@ import { useEffect, useRef } from 'react';
 import type { Home } from '../../generated';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
+import { bookingKeys } from './bookingCache';
 
 /** The key omits the date, so that the cache also serves a start on a later day. */
 export function useHome(): UseQueryResult<Home> {
   const { api } = useServices();
   const query = useQuery({
-    queryKey: ['home'],
+    queryKey: bookingKeys.home,
     queryFn: async ({ signal }) => (await api.getHome({ signal })).data,
     meta: { changedBy: ['account', 'booking', 'messages', 'notification'], isPersisted: true },
   });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ArtistAvatar } from '../../components/artists/ArtistAvatar';
 import { IconButton } from '../../components/IconButton';
-import { InitialAvatar } from '../../components/InitialAvatar';
 import { TitleHeader } from '../../components/layout/TitleHeader';
 import { Touchable } from '../../components/Touchable';
 import { useMe } from '../../hooks/queries/me';
@@ -26,7 +26,7 @@ export function GreetingHeader({ unreadCount }: { unreadCount?: number }): React
         aria-label="Your profile"
         onPress={() => navigation.navigate('ArtistTabs', { screen: 'Profile' })}
       >
-        <InitialAvatar id={me.id} name={me.displayName} />
+        <ArtistAvatar artist={me} />
       </Touchable>
     </TitleHeader>
   );

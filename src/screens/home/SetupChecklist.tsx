@@ -6,11 +6,13 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 
 /** The first steps of a newly approved artist. It disappears when all are done. */
 export function SetupChecklist({ hasOpenHours }: { hasOpenHours: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const cameraTest = useCameraTestStep();
+  const notifications = useNotificationPermission();
   const steps = [
     {
       title: 'Set your hours',
@@ -26,6 +28,12 @@ export function SetupChecklist({ hasOpenHours }: { hasOpenHours: boolean }): Rea
         cameraTest.markDone();
         navigation.navigate('CameraTest');
       },
+    },
+    {
+      title: 'Allow notifications',
+      hint: 'Hear about requests before they expire',
+      isDone: notifications.isGranted,
+      onPress: notifications.request,
     },
   ];
   const doneCount = steps.filter(step => step.isDone).length;

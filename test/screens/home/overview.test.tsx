@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CACHE_STORAGE_KEY } from '../../../src/services/cache/cachePersistence';
 import { addBooking } from '../../fakes/server/bookingFixtures';
@@ -97,4 +97,15 @@ test('an offline start shows the cached Home with Join disabled', async () => {
 
   expect(await screen.findByRole('button', { name: 'Join' })).toBeDisabled();
   expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+});
+
+test('the next session opens offline from the cached Home', async () => {
+  addBooking();
+  const platform = renderApp();
+  await screen.findByText('This month');
+  await act(async () => platform.connectivity.setConnected(false));
+
+  await pressButton(/^Next session: Priya/);
+
+  expect(await screen.findByText('Cream blush')).toBeOnTheScreen();
 });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceCell } from './ChoiceCell';
+import { WEEKDAYS } from './weeklyHours';
+import { AppText } from '../../components/AppText';
+import { Column, Row } from '../../components/Stack';
+
+interface WeekdayPickerProps {
+  label: string;
+  isSingleChoice?: boolean;
+  selectedWeekdays: number[];
+  disabledWeekdays?: number[];
+  onChange(weekdays: number[]): void;
+}
+
+export function WeekdayPicker({
+  label,
+  isSingleChoice,
+  selectedWeekdays,
+  disabledWeekdays = [],
+  onChange,
+}: WeekdayPickerProps): ReactElement {
+  function toggleWeekday(weekday: number): void {
+    const otherWeekdays = selectedWeekdays.filter(selected => selected !== weekday);
+    if (isSingleChoice) {
+      onChange([weekday]);
+    } else {
+      onChange(selectedWeekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
+    }
+  }
+
+  return (
+    <Column gap={4}>
+      <AppText variant="caption">{label}</AppText>
+      <Row gap={0} role={isSingleChoice ? 'radiogroup' : 'group'} aria-label={label}>
+        {WEEKDAYS.map(({ weekday, name }) => (
+          <ChoiceCell
+            key={name}
+            role={isSingleChoice ? 'radio' : 'checkbox'}
+            text={name.slice(0, 3)}
+            label={name}
+            columnCount={WEEKDAYS.length}
+            isSelected={selectedWeekdays.includes(weekday)}
+            isDisabled={disabledWeekdays.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
