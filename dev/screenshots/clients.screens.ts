@@ -6,6 +6,7 @@ import {
   createClientUser,
   createUserApi,
 } from '../../test/e2e/helpers/backend';
+import { startCall } from '../../test/e2e/helpers/call';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { BUSY_ARTIST } from '../testAccounts';
 import { captureScreen, failRequests, stallRequests } from './capture';
@@ -143,4 +144,24 @@ test('session notes', async ({ openArtistApp }) => {
   await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'Client record' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'booking-notes');
+});
+
+test("the call's notes sheet", async ({ openArtistApp, openClientApp }) => {
+  const { page, artist, client } = await startCall({ openArtistApp, openClientApp });
+  const api = await createUserApi(artist);
+  await api.updateBeautyProfile({
+    path: { client_id: client.id },
+    body: { sensitivities: 'Fragrance, lash glue' },
+  });
+  await pressButton(page, /^Notes/);
+  await page.getByRole('checkbox', { name: 'Skin tint, shade 11' }).click();
+  await page.getByRole('checkbox', { name: 'Warm neutrals palette' }).click();
+  await captureScreen(page, 'call-sheet-kit');
+  await page.getByRole('radio', { name: 'Notes' }).click();
+  await page.getByRole('textbox', { name: 'Private notes' }).fill('Blends too high on the left.');
+  await captureScreen(page, 'call-sheet-notes');
+  await page.getByRole('radio', { name: 'Chat' }).click();
+  await page.getByRole('textbox').fill('Sit facing the window if you can.');
+  await pressButton(page, /^Send/);
+  await captureScreen(page, 'call-sheet-chat');
 });

@@ -7,6 +7,7 @@ from sqlalchemy import (
     ColumnExpressionArgument,
     String,
     bindparam,
+    false,
     func,
     select,
     update,
@@ -30,7 +31,10 @@ def build_search_condition() -> ColumnElement[bool]:
     )
     pattern = "%" + func.regexp_replace(escaped_search, r"\s+", "%", "g", type_=String) + "%"
     # As a subquery, the pattern is computed once instead of for each row.
-    return col(ClientRecord.search_text).like(select(pattern).scalar_subquery())
+    is_match = col(ClientRecord.search_text).like(select(pattern).scalar_subquery())
+    # The planner expects a bare LIKE to match almost nothing, and would read and sort every record.
+    # With coalesce it scans the sort order's index, and stops when the page is full.
+    return func.coalesce(is_match, false())
 
 
 async def refresh_search_keys(

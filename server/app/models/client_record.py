@@ -6,11 +6,27 @@ from sqlmodel import Field, SQLModel
 
 IS_ACCEPTED = text("first_accepted_at IS NOT NULL")
 LAST_ACTIVITY_AT = text("coalesce(last_session_at, first_accepted_at)")
+# With these included, a search reads one artist's records from the index alone.
+LISTED_COLUMNS = (
+    "label",
+    "is_blocked",
+    "sort_name",
+    "search_text",
+    "first_accepted_at",
+    "session_count",
+    "last_session_at",
+)
 
 
 def build_sort_index(sort: str, *sort_key: str | TextClause) -> Index:
-    columns = ("artist_id", *sort_key, "client_id")
-    return Index(f"ix_client_record_{sort}", *columns, postgresql_where=IS_ACCEPTED)
+    return Index(
+        f"ix_client_record_{sort}",
+        "artist_id",
+        *sort_key,
+        "client_id",
+        postgresql_include=[name for name in LISTED_COLUMNS if name not in sort_key],
+        postgresql_where=IS_ACCEPTED,
+    )
 
 
 class ClientRecord(SQLModel, table=True):

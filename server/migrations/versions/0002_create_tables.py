@@ -419,6 +419,14 @@ def upgrade() -> None:
         "client_record",
         ["artist_id", "sort_name", "client_id"],
         unique=False,
+        postgresql_include=[
+            "label",
+            "is_blocked",
+            "search_text",
+            "first_accepted_at",
+            "session_count",
+            "last_session_at",
+        ],
         postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.create_index(
@@ -430,6 +438,15 @@ def upgrade() -> None:
             "client_id",
         ],
         unique=False,
+        postgresql_include=[
+            "label",
+            "is_blocked",
+            "sort_name",
+            "search_text",
+            "first_accepted_at",
+            "session_count",
+            "last_session_at",
+        ],
         postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.create_index(
@@ -442,6 +459,14 @@ def upgrade() -> None:
             "client_id",
         ],
         unique=False,
+        postgresql_include=[
+            "label",
+            "is_blocked",
+            "sort_name",
+            "search_text",
+            "first_accepted_at",
+            "last_session_at",
+        ],
         postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.create_table(
@@ -795,16 +820,41 @@ def downgrade() -> None:
     op.drop_index(
         "ix_client_record_session_count",
         table_name="client_record",
+        postgresql_include=[
+            "label",
+            "is_blocked",
+            "sort_name",
+            "search_text",
+            "first_accepted_at",
+            "last_session_at",
+        ],
         postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.drop_index(
         "ix_client_record_recent",
         table_name="client_record",
+        postgresql_include=[
+            "label",
+            "is_blocked",
+            "sort_name",
+            "search_text",
+            "first_accepted_at",
+            "session_count",
+            "last_session_at",
+        ],
         postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.drop_index(
         "ix_client_record_name",
         table_name="client_record",
+        postgresql_include=[
+            "label",
+            "is_blocked",
+            "search_text",
+            "first_accepted_at",
+            "session_count",
+            "last_session_at",
+        ],
         postgresql_where=sa.text("first_accepted_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_client_record_client_id"), table_name="client_record")

@@ -1,12 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptionedText } from './CaptionedText';
 import { KitChecklist } from './KitChecklist';
 import { PrivateNotesEditor } from './PrivateNotesEditor';
 import { ProductsEditor } from './ProductsEditor';
+import { colors } from '../../config/colors';
+import { GUTTER } from '../../config/layout';
 import type { ArtistBooking } from '../../generated';
 import { useSessionNote } from '../../hooks/queries/notes';
 import { useHomeBarInset } from '../../hooks/useBottomInset';
@@ -20,7 +22,6 @@ import { sheetAppearance } from '../overlays/Sheet';
 import { Column, Row } from '../Stack';
 
 export const CALL_NOTES_SHEET_HEIGHT_RATIO = 0.56;
-const SNAP_POINTS = [`${Math.round(CALL_NOTES_SHEET_HEIGHT_RATIO * 100)}%`];
 
 type NotesTab = 'kit' | 'notes' | 'chat';
 
@@ -36,6 +37,9 @@ export function CallNotesSheet(props: CallNotesSheetProps): ReactElement | null 
   const [tab, setTab] = useState<NotesTab>('kit');
   const topInset = useSafeAreaInsets().top;
   const paddingBottom = useHomeBarInset();
+  // In points, because the library takes a percentage of the height below topInset.
+  const height = useWindowDimensions().height * CALL_NOTES_SHEET_HEIGHT_RATIO;
+  const snapPoints = useMemo(() => [height], [height]);
   // Loaded with the call, so that the note is at hand if the connection later drops.
   useSessionNote(booking.id);
   useAutosaveResumption(booking.id, isVisible);
@@ -64,7 +68,7 @@ export function CallNotesSheet(props: CallNotesSheetProps): ReactElement | null 
   return (
     <BottomSheet
       accessible={false}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       topInset={topInset}
       enableDynamicSizing={false}
       enablePanDownToClose
@@ -77,11 +81,16 @@ export function CallNotesSheet(props: CallNotesSheetProps): ReactElement | null 
     >
       <View role="dialog" aria-label="Session notes" style={styles.sheet}>
         <Column gap={10} style={styles.header}>
-          <Row>
+          <Row gap={0}>
             <ScrollView horizontal showsHorizontalScrollIndicator={false}>
               <ChipGroup label="Show" options={tabs} value={tab} onChange={setTab} />
             </ScrollView>
-            <IconButton icon="chevron-down" label="Close notes" onPress={onClose} />
+            <IconButton
+              icon="chevron-down"
+              label="Close notes"
+              onPress={onClose}
+              style={styles.closeButton}
+            />
           </Row>
           <SensitivitiesNotice clientId={booking.clientId} />
         </Column>
@@ -113,6 +122,7 @@ export function CallNotesSheet(props: CallNotesSheetProps): ReactElement | null 
 
 const styles = StyleSheet.create({
   sheet: { flex: 1 },
-  header: { paddingHorizontal: 20, paddingBottom: 10 },
-  content: { paddingHorizontal: 20, paddingTop: 2 },
+  header: { paddingHorizontal: GUTTER, paddingBottom: 10 },
+  closeButton: { marginRight: -8, backgroundColor: colors.transparent },
+  content: { paddingHorizontal: GUTTER, paddingTop: 2 },
 });
