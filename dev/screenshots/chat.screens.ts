@@ -1,3 +1,4 @@
+import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
 import { captureScreen, failRequests, stallRequests } from './capture';
 import {
   createArtist,
@@ -59,7 +60,9 @@ test('chat with long text, then read-only', async ({ openArtistApp }) => {
   for (const body of ['مرحبا، هل أضع كريم الأساس قبل الجلسة؟', `S${'o'.repeat(90)} excited 😍`]) {
     await clientApi.sendClientMessage({ path, body: { body } });
   }
-  const page = await openArtistApp(artist);
+  // Notification banners would cover the header.
+  const storage = { [DENIED_PERMISSIONS_KEY]: 'notifications' };
+  const page = await openArtistApp(artist, { storage });
   await openChat(page);
   await captureScreen(page, 'chat-long-name');
   await clientApi.cancelClientBooking({ path });

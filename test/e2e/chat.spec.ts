@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createArtist, createBooking, createClientUser, createUserApi } from './helpers/backend';
 import { openChat, openUpcomingBooking, sendMessage } from './helpers/chat';
-import { expect, pressButton, test } from './helpers/fixtures';
+import { expect, type OpenApp, pressButton, test } from './helpers/fixtures';
 
 async function createChat() {
   const [artist, client] = [await createArtist(), await createClientUser()];
@@ -11,6 +11,14 @@ async function createChat() {
   const sendAsClient = (body: string) =>
     clientApi.sendClientMessage({ path: { booking_id: booking.id }, body: { body } });
   return { artist, client, sendAsClient };
+}
+
+async function openChatInBothApps(openArtistApp: OpenApp, openClientApp: OpenApp) {
+  const { artist, client } = await createChat();
+  const [page, clientPage] = [await openArtistApp(artist), await openClientApp(client)];
+  await pressButton(clientPage, /Amara Okafor/);
+  await openChat(page);
+  return { page, clientPage };
 }
 
 /** The list is inverted, so the newest message comes first in the document. */
@@ -22,10 +30,7 @@ test('a message with a phone number is not delivered, and its sender is warned',
   openArtistApp,
   openClientApp,
 }) => {
-  const { artist, client } = await createChat();
-  const [page, clientPage] = [await openArtistApp(artist), await openClientApp(client)];
-  await pressButton(clientPage, /Amara Okafor/);
-  await openChat(page);
+  const { page, clientPage } = await openChatInBothApps(openArtistApp, openClientApp);
 
   await sendMessage(page, 'text me 555 123 4567');
   await expect(page.getByText("Personal contact details can't be shared.")).toBeVisible();
@@ -39,10 +44,7 @@ test('emoji and right-to-left text arrive live in both directions', async ({
   openArtistApp,
   openClientApp,
 }) => {
-  const { artist, client } = await createChat();
-  const [page, clientPage] = [await openArtistApp(artist), await openClientApp(client)];
-  await pressButton(clientPage, /Amara Okafor/);
-  await openChat(page);
+  const { page, clientPage } = await openChatInBothApps(openArtistApp, openClientApp);
   const [emojiText, arabicText] = ['Ready? 👰🏽‍♀️💄', 'نعم، أراك غدًا!'];
 
   await sendMessage(page, emojiText);
@@ -118,10 +120,7 @@ test('blocking the client from the menu makes the chat read-only for both', asyn
   openArtistApp,
   openClientApp,
 }) => {
-  const { artist, client } = await createChat();
-  const [page, clientPage] = [await openArtistApp(artist), await openClientApp(client)];
-  await pressButton(clientPage, /Amara Okafor/);
-  await openChat(page);
+  const { page, clientPage } = await openChatInBothApps(openArtistApp, openClientApp);
 
   await pressButton(page, 'More');
   await pressButton(page, 'Block Priya');

@@ -27,11 +27,11 @@ TICKETS = [
         TicketCategory.SESSION_PROBLEM,
         TicketStatus.ANSWERED,
         timedelta(hours=30),
-        "My client's video froze a few minutes in and never came back.",
+        "My client's video froze twice while we were doing her liner.",
         (
             "Sorry about that, Amara. Did you see the reconnecting banner?",
             "Yes, for about a minute. My own connection was fine.",
-            "Thanks. It won't count against you, and she's welcome to book again.",
+            "Then it was probably her Wi-Fi. Moving closer to the router usually helps.",
         ),
     ),
     TicketSeed(
@@ -71,12 +71,11 @@ async def seed_ticket(context: SeedContext, seed: TicketSeed) -> None:
         updated_at=created_at + len(seed.replies) * REPLY_INTERVAL,
     )
     if seed.category is TicketCategory.SESSION_PROBLEM:
-        incomplete_ids = [
+        ticket.booking_id = next(
             booking.id
-            for booking in context.bookings
-            if booking.status is BookingStatus.INCOMPLETE and booking.end_at < created_at
-        ]
-        ticket.booking_id = incomplete_ids[-1] if incomplete_ids else None
+            for booking in reversed(context.bookings)
+            if booking.status is BookingStatus.COMPLETED and booking.end_at < created_at
+        )
     context.session.add(ticket)
     await context.session.flush()
     for index, body in enumerate(seed.replies):

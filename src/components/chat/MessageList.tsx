@@ -69,8 +69,13 @@ export function MessageList(props: MessageListProps): ReactElement {
           {query.isFetchingNextPage && (
             <ActivityIndicator color={colors.accent} style={styles.spinner} />
           )}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <TextButton label="Couldn't load older messages. Retry" onPress={query.fetchNextPage} />
+          {query.hasNextPage && !query.isFetchingNextPage && (
+            <TextButton
+              label={
+                query.isFetchNextPageError ? "Couldn't load more. Retry" : 'Show older messages'
+              }
+              onPress={query.fetchNextPage}
+            />
           )}
         </>
       }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ChatMenu } from './ChatMenu';
 import { ChatTitle } from './ChatTitle';
@@ -32,17 +33,27 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
       <QueryContent query={query}>
         {booking => (
           <ThreadKeyboardView>
-            <Card style={styles.safetyNote}>
-              <Icon name="shield-check-outline" color="success" />
-              <AppText variant="caption" style={styles.safetyText}>
-                Keep it in Blush Hour: phone numbers, e-mails and links aren't delivered.
-              </AppText>
-            </Card>
+            <SafetyNote />
             <ChatThread booking={booking} isVisible={isFocused} />
           </ThreadKeyboardView>
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+/** Hidden while the keyboard is open, which leaves a small phone room for the messages. */
+function SafetyNote(): ReactElement | null {
+  if (useKeyboardState(state => state.isVisible)) {
+    return null;
+  }
+  return (
+    <Card style={styles.safetyNote}>
+      <Icon name="shield-check-outline" color="success" />
+      <AppText variant="caption" style={styles.safetyText}>
+        Keep it in Blush Hour: phone numbers, e-mails and links aren't delivered.
+      </AppText>
+    </Card>
   );
 }
 

@@ -20,12 +20,7 @@ export function CloseTicketButton({ ticket }: { ticket: Ticket }): ReactElement 
   return (
     <>
       {ticket.status !== 'closed' && (
-        <TextButton
-          label="Close"
-          aria-label="Close ticket"
-          isDisabled={!isOnline}
-          onPress={openDialog}
-        />
+        <TextButton label="Close ticket" isDisabled={!isOnline} onPress={openDialog} />
       )}
       <ConfirmDialog
         isVisible={isConfirming}

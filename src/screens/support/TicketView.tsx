@@ -1,18 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CloseTicketButton } from './CloseTicketButton';
+import { TicketHeader } from './TicketHeader';
 import { TicketScreenshot } from './TicketScreenshot';
-import { CATEGORY_APPEARANCE, getArtistName, TICKET_STATUS_APPEARANCE } from './ticketText';
-import { AppText } from '../../components/AppText';
+import { getArtistName } from './ticketText';
 import { MessageThread } from '../../components/chat/MessageThread';
 import { ThreadKeyboardView } from '../../components/chat/ThreadKeyboardView';
 import type { ThreadMessage } from '../../components/chat/threadMessage';
-import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { Screen } from '../../components/layout/Screen';
 import { Column } from '../../components/Stack';
 import { QueryContent } from '../../components/states/QueryContent';
-import { tones } from '../../config/colors';
 import type { Ticket, TicketReply } from '../../generated';
 import { useMe } from '../../hooks/queries/me';
 import { useTicket, useTicketOutbox, useTicketReplies } from '../../hooks/queries/tickets';
@@ -70,26 +66,3 @@ export function TicketView({ ticketId, renderSummary }: TicketViewProps): ReactE
     </Screen>
   );
 }
-
-function TicketHeader({ ticket }: { ticket: Ticket | undefined }): ReactElement {
-  if (!ticket) {
-    return <NavigationHeader title="Ticket" />;
-  }
-  const status = TICKET_STATUS_APPEARANCE[ticket.status];
-  return (
-    <NavigationHeader action={<CloseTicketButton ticket={ticket} />}>
-      <Column style={styles.title}>
-        <AppText variant="section" role="heading" numberOfLines={1}>
-          {CATEGORY_APPEARANCE[ticket.category].label}
-        </AppText>
-        <AppText variant="status" color={tones[status.tone].foreground} aria-live="polite">
-          {status.label}
-        </AppText>
-      </Column>
-    </NavigationHeader>
-  );
-}
-
-const styles = StyleSheet.create({
-  title: { alignItems: 'center' },
-});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, pressButton } from './fixtures';
+import { getLookPaths, pickFiles } from './images';
 
 /** Opens Booking detail of the artist's only upcoming booking. */
 export async function openUpcomingBooking(page: Page): Promise<void> {
@@ -20,8 +21,6 @@ export async function sendMessage(page: Page, body: string): Promise<void> {
 }
 
 export async function attachScreenshot(page: Page): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a screenshot');
-  await (await fileChooser).setFiles('src/assets/looks/look-03.jpg');
+  await pickFiles(page, getLookPaths(1), 'Add a screenshot');
   await page.getByRole('button', { name: 'Remove screenshot' }).waitFor();
 }
