@@ -64,6 +64,7 @@ test('chat with long text, then read-only', async ({ openArtistApp }) => {
   const storage = { [DENIED_PERMISSIONS_KEY]: 'notifications' };
   const page = await openArtistApp(artist, { storage });
   await openChat(page);
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await captureScreen(page, 'chat-long-name');
   await clientApi.cancelClientBooking({ path });
   await expect(page.getByText(/read-only/)).toBeVisible();

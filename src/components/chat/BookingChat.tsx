@@ -19,6 +19,8 @@ const READ_ONLY_NOTICES: Partial<Record<BookingStatus, string>> = {
   cancelled_client: 'This session was cancelled, so the chat is read-only.',
 };
 const DEFAULT_READ_ONLY_NOTICE = 'This chat is now read-only.';
+// A longer name would wrap the composer's placeholder on a small phone.
+const MAX_NAME_LENGTH_IN_PLACEHOLDER = 14;
 
 interface BookingChatProps {
   booking: ArtistBooking | ClientBooking;
@@ -39,6 +41,7 @@ export function BookingChat(props: BookingChatProps): ReactElement {
   const status = useCurrentTime(now => getDisplayStatus(booking, now));
   const isWritable = useCurrentTime(now => !!writableUntil && now < Date.parse(writableUntil));
 
+  const isNameShort = otherPartyName.length <= MAX_NAME_LENGTH_IN_PLACEHOLDER;
   const lastIncomingId = messages?.find(message => message.senderId !== userId)?.id;
   const needsReceipt = isVisible && booking.unreadCount > 0;
   useReadReceipt(routes, booking.id, needsReceipt ? lastIncomingId : undefined);
@@ -54,7 +57,7 @@ export function BookingChat(props: BookingChatProps): ReactElement {
       }))}
       outbox={outbox}
       otherPartyName={otherPartyName}
-      composerLabel={`Message ${otherPartyName}`}
+      composerLabel={isNameShort ? `Message ${otherPartyName}` : 'Write a message'}
       timeZone={timeZone}
       readOnlyNotice={
         isWritable ? undefined : (READ_ONLY_NOTICES[status] ?? DEFAULT_READ_ONLY_NOTICE)

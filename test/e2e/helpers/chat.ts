@@ -16,7 +16,7 @@ export async function openChat(page: Page): Promise<void> {
 
 /** Works in a chat and in a ticket. */
 export async function sendMessage(page: Page, body: string): Promise<void> {
-  await page.getByRole('textbox', { name: /^Message |^Write a reply/ }).fill(body);
+  await page.getByRole('textbox', { name: /^Message |^Write a / }).fill(body);
   await pressButton(page, 'Send');
 }
 
