@@ -1,5 +1,6 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { Image } from 'expo-image';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -56,6 +57,8 @@ function ServiceLifecycle(): null {
   const accountId = useStoreState(state => state.signIn.accountId);
 
   useEffect(() => void account.restore(), [account]);
+  // The image cache may hold applicants' portfolios and support screenshots.
+  useEffect(() => account.onSignOut(() => void Image.clearDiskCache()), [account]);
   useEffect(() => connection.start(), [connection]);
   useEffect(() => (accountId ? events.start() : undefined), [accountId, events]);
   useEffect(() => {

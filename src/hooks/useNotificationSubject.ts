@@ -24,6 +24,10 @@ export function useNotificationSubject(): NotificationSubject {
   }
 
   function openSubject({ kind, subjectId }: NotificationTarget): void {
+    // A screen above a live call could start a second call, which shares the audio session.
+    if (navigation?.getCurrentRoute()?.name === 'Call') {
+      return;
+    }
     markRead.mutate({ kind, subjectId });
     const stack = navigation?.getRootState();
     if (!navigation || !stack || isSubjectOpen({ kind, subjectId })) {

@@ -10,6 +10,9 @@ import { Icon, type IconName } from '../Icon';
 import { IsInSheetContext } from '../overlays/IsInSheetContext';
 import { Column, Row } from '../Stack';
 
+// A press on the label focuses the input.
+const LABEL_HIT_SLOP = { top: 24 };
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   value: string;
@@ -52,6 +55,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             placeholder={label}
             placeholderTextColor={colors.caption}
             selectionColor={colors.accent}
+            hitSlop={LABEL_HIT_SLOP}
             keyboardAppearance="dark"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             {...inputProps}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,10 +18,14 @@ interface NavigationHeaderProps {
 /** The header of a stacked screen. It has a Back button when there is a previous screen. */
 export function NavigationHeader({ title, children, action }: NavigationHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { key } = useRoute();
+  const hasPreviousScreen = useNavigationState(
+    state => state.type === 'stack' && state.routes[0]?.key !== key,
+  );
   return (
     <Row gap={12} style={styles.header}>
       <View style={styles.side}>
-        {navigation.canGoBack() && (
+        {hasPreviousScreen && (
           <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
         )}
       </View>

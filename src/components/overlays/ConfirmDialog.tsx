@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { colors } from '../../config/colors';
@@ -22,6 +22,13 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Not now', onConfirm, onCancel } = props;
+
+  useEffect(() => {
+    if (props.isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [props.isVisible]);
+
   return (
     <Portal>
       <Dialog visible={props.isVisible} onDismiss={onCancel} style={styles.dialog}>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { object, string } from 'yup';
 
 import { useForm } from '../../hooks/useForm';
@@ -26,34 +26,52 @@ interface ReasonSheetProps extends Omit<SheetProps, 'children'> {
 
 /** Confirms a destructive action and asks for its reason. Typed text survives a dismissal. */
 export function ReasonSheet({
+  isVisible,
+  title,
   children,
-  suggestions,
-  hint,
-  submitLabel,
-  isRequired,
-  characterLimit = 300,
-  onSubmit,
-  ...sheetProps
+  ...formProps
 }: ReasonSheetProps): ReactElement {
+  const [draft, setDraft] = useState('');
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={formProps.onClose}>
+      {children}
+      <ReasonForm {...formProps} draft={draft} onDraftChange={setDraft} />
+    </Sheet>
+  );
+}
+
+interface ReasonFormProps extends Omit<ReasonSheetProps, 'isVisible' | 'title' | 'children'> {
+  draft: string;
+  onDraftChange(draft: string): void;
+}
+
+/** Holds its own state: props reach the sheet's portal a render late, which reverts keystrokes. */
+function ReasonForm(props: ReasonFormProps): ReactElement {
+  const { suggestions, hint, submitLabel, isRequired, characterLimit = 300 } = props;
   const isOnline = useIsOnline();
   const form = useForm({
-    initialValues: { reason: '' },
+    initialValues: { reason: props.draft },
     schema: isRequired ? REQUIRED_SCHEMA : undefined,
     async onSubmit({ reason }) {
-      await onSubmit(reason);
-      sheetProps.onClose();
+      await props.onSubmit(reason);
+      props.onDraftChange('');
+      props.onClose();
     },
   });
   const field = form.bindField('reason');
 
+  function changeReason(reason: string): void {
+    field.onChangeText(reason);
+    props.onDraftChange(reason);
+  }
+
   return (
-    <Sheet {...sheetProps}>
-      {children}
+    <>
       <ChipGroup
         label="Common reasons"
         options={suggestions.map(suggestion => ({ value: suggestion, label: suggestion }))}
         value={field.value}
-        onChange={field.onChangeText}
+        onChange={changeReason}
       />
       <TextField
         label={isRequired ? 'Reason' : 'Reason (optional)'}
@@ -61,6 +79,7 @@ export function ReasonSheet({
         hint={hint}
         characterLimit={characterLimit}
         {...field}
+        onChangeText={changeReason}
       />
       <Notice tone="error" message={form.submitError} />
       <Button
@@ -70,6 +89,6 @@ export function ReasonSheet({
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
-    </Sheet>
+    </>
   );
 }

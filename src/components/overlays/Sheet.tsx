@@ -5,12 +5,13 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../config/colors';
 import { radii } from '../../config/layout';
 import { useHomeBarInset } from '../../hooks/useBottomInset';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
@@ -33,30 +34,22 @@ export const sheetAppearance = {
 /** A modal bottom sheet as tall as its content. */
 export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
   const topInset = useSafeAreaInsets().top + 16;
   const marginBottom = useHomeBarInset();
 
   useEffect(() => {
-    if (!isVisible) {
-      return;
-    }
-    const modal = modalRef.current;
-    modal?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal?.dismiss();
-      return true;
-    });
-    return () => backSubscription.remove();
-  }, [isVisible]);
-
-  const isPresentedRef = useRef(false);
-  useEffect(() => {
-    // Dismissing a modal that is not presented blocks its next presentation.
-    if (!isVisible && isPresentedRef.current) {
+    if (isVisible) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      // Dismissing a modal that is not presented would block its next presentation.
       modalRef.current?.dismiss();
     }
     isPresentedRef.current = isVisible;
   }, [isVisible]);
+
+  useHardwareBack(isVisible, onClose);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {

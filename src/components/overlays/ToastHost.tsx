@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
@@ -15,11 +16,12 @@ import { Row } from '../Stack';
 const TOAST_DURATION_MS = 4000;
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle' } as const;
 
-/** Mounted once. Toasts float above the tab bar and footers, and let touches through. */
+/** Mounted once. Toasts float above the tab bar, footers and keyboard, and let touches through. */
 export function ToastHost(): ReactElement {
   const dispatch = useDispatch();
   const { message, tone, isVisible, sequenceNumber } = useStoreState(state => state.toast);
-  const paddingBottom = useHomeBarInset() + sizes.tabBar;
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const paddingBottom = Math.max(useHomeBarInset(), keyboardHeight) + sizes.tabBar;
 
   return (
     <Snackbar

@@ -28,6 +28,8 @@ export function createCachePersistence(
 
   return {
     async start(accountId) {
+      // A write that finished after the previous sign-out may have stored its result.
+      queryClient.clear();
       let isStopped = false;
       const persister = createAsyncStoragePersister({
         key: CACHE_STORAGE_KEY,

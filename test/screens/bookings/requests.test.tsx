@@ -82,3 +82,15 @@ test('going offline disables Accept and Decline', async () => {
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Decline' })).toBeDisabled();
 });
+
+test('a typed reason survives closing the sheet', async () => {
+  addBooking({ status: 'requested' });
+  await openRequests();
+  await pressButton('Decline');
+  await userEvent.type(screen.getByLabelText('Reason (optional)'), 'On set');
+
+  await pressButton('Close');
+  await pressButton('Decline');
+
+  expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('On set');
+});
