@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete, or_, select, update
+from sqlmodel import col, delete, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.adapters.storage import FileStorage
@@ -107,11 +107,11 @@ async def delete_notifications(session: AsyncSession, user_id: UUID) -> None:
     """Delete the user's notifications, and the other parties' that contain the user's name."""
     await session.exec(delete(Notification).filter_by(recipient_id=user_id))
     is_party = or_(Booking.artist_id == user_id, Booking.client_id == user_id)
+    # As a join, the planner scans every notification.
+    booking_ids = func.array(select(Booking.id).where(is_party).scalar_subquery())
     await session.exec(
         delete(Notification).where(
-            is_party,
-            col(Notification.recipient_id).in_((col(Booking.artist_id), col(Booking.client_id))),
-            col(Notification.subject_id) == Booking.id,
+            col(Notification.subject_id) == func.any(booking_ids),
             col(Notification.kind).not_in(RETAINED_KINDS),
         )
     )

@@ -1,6 +1,6 @@
 """The SELECT statements of each party's view of a booking. All take the parameter `now`."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import (
@@ -17,6 +17,8 @@ from sqlalchemy import (
     literal_column,
     or_,
     select,
+    true,
+    type_coerce,
 )
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -38,6 +40,11 @@ def build_status_literal(status: BookingStatus) -> ColumnElement[str]:
 
 def build_interval_literal(duration: timedelta) -> ColumnElement[timedelta]:
     return literal_column(f"interval '{duration.total_seconds():.0f} seconds'", Interval)
+
+
+def build_instant_column(name: str, expression: object) -> ColumnElement[datetime]:
+    """Skips SQLModel's conversion of each value to UTC, which is the connection's zone already."""
+    return type_coerce(expression, DateTime(timezone=True)).label(name)
 
 
 def has_status(booking: type[Booking], *statuses: BookingStatus) -> ColumnElement[bool]:
@@ -93,8 +100,8 @@ COMMON_COLUMNS: tuple[Any, ...] = (
     Booking.artist_id,
     Booking.client_id,
     EFFECTIVE_STATUS.label("status"),
-    Booking.start_at,
-    Booking.end_at,
+    build_instant_column("start_at", Booking.start_at),
+    build_instant_column("end_at", Booking.end_at),
     Booking.duration_min,
     Booking.goal_note,
     Booking.client_products,
@@ -102,14 +109,29 @@ COMMON_COLUMNS: tuple[Any, ...] = (
     Booking.currency,
     Booking.cancel_reason,
     Booking.no_show_party,
-    Booking.created_at,
-    Booking.confirmed_at,
-    Booking.expires_at,
-    Booking.room_closes_at,
-    (col(Booking.start_at) - build_interval_literal(rules.ROOM_OPENS_BEFORE_START)).label(
-        "room_opens_at"
+    build_instant_column("created_at", Booking.created_at),
+    build_instant_column("confirmed_at", Booking.confirmed_at),
+    build_instant_column("expires_at", Booking.expires_at),
+    build_instant_column("room_closes_at", Booking.room_closes_at),
+    build_instant_column(
+        "room_opens_at",
+        col(Booking.start_at) - build_interval_literal(rules.ROOM_OPENS_BEFORE_START),
     ),
-    (col(Booking.start_at) + build_interval_literal(rules.NO_SHOW_AFTER_START)).label("no_show_at"),
+    build_instant_column(
+        "no_show_at", col(Booking.start_at) + build_interval_literal(rules.NO_SHOW_AFTER_START)
+    ),
+)
+
+# The LIMIT forces one index lookup per booking. As a plain join, a prepared statement's plan
+# compares each booking with all of the artist's records.
+CLIENT_RECORD = (
+    select(ClientRecord)
+    .where(
+        col(ClientRecord.artist_id) == Booking.artist_id,
+        col(ClientRecord.client_id) == Booking.client_id,
+    )
+    .limit(literal_column("1"))
+    .lateral()
 )
 
 # Rows of ArtistBooking for the artist `user_id`.
@@ -119,24 +141,19 @@ SELECT_ARTIST_BOOKINGS: Select[Any] = (
         col(Booking.artist_unread_count).label("unread_count"),
         col(Client.first_name).label("client_first_name"),
         col(Client.time_zone).label("client_time_zone"),
-        func.coalesce(ClientRecord.label, literal_column("''")).label("client_label"),
-        func.coalesce(ClientRecord.session_count, literal_column("0")).label(
+        func.coalesce(CLIENT_RECORD.c.label, literal_column("''")).label("client_label"),
+        func.coalesce(CLIENT_RECORD.c.session_count, literal_column("0")).label(
             "client_session_count"
         ),
-        (col(Booking.start_at) - build_interval_literal(rules.LATE_CANCELLATION_PERIOD)).label(
-            "late_cancellation_at"
+        build_instant_column(
+            "late_cancellation_at",
+            col(Booking.start_at) - build_interval_literal(rules.LATE_CANCELLATION_PERIOD),
         ),
-        col(ClientRecord.first_accepted_at).is_not(None).label("is_own_client"),
+        CLIENT_RECORD.c.first_accepted_at.is_not(None).label("is_own_client"),
         build_clash_column().label("clash"),
     )
     .join(Client, col(Client.id) == Booking.client_id)
-    .outerjoin(
-        ClientRecord,
-        and_(
-            col(ClientRecord.artist_id) == Booking.artist_id,
-            col(ClientRecord.client_id) == Booking.client_id,
-        ),
-    )
+    .outerjoin(CLIENT_RECORD, true())
     .where(col(Booking.artist_id) == bindparam("user_id"))
 )
 

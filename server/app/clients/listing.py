@@ -7,7 +7,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, bindparam, tuple_
+from sqlalchemy import Select, bindparam, false, func, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -54,7 +54,10 @@ def build_list_statement(
     columns = [base_statement.selected_columns[name] for name in order.column_names]
     statement = base_statement.limit(bindparam("row_limit"))
     if has_search:
-        statement = statement.where(build_search_condition())
+        # The planner expects a bare LIKE to match almost nothing, and would sort every record.
+        # With coalesce it scans the sort order's index, and stops when the page is full.
+        is_match = build_search_condition(col(ClientRecord.search_text))
+        statement = statement.where(func.coalesce(is_match, false()))
     if has_cursor:
         sort_key = tuple_(*columns)
         cursor_key = tuple_(*(bindparam(f"cursor_{name}") for name in order.column_names))

@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     ColumnExpressionArgument,
+    SQLColumnExpression,
     String,
     bindparam,
-    false,
     func,
     select,
     update,
@@ -20,21 +20,18 @@ from app.models.client_record import ClientRecord
 
 
 def fold_text(expression: ColumnExpressionArgument[str]) -> ColumnElement[str]:
-    return func.lower(func.unaccent(expression), type_=String)
+    return func.fold_text(expression, type_=String)
 
 
-def build_search_condition() -> ColumnElement[bool]:
-    """Match records that contain the words of the parameter `search`, in order."""
+def build_search_condition(folded_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Match a `folded_text` that contains the words of the parameter `search`, in order."""
     # Escaped after folding, because unaccent maps other characters to LIKE's wildcards.
     escaped_search = func.regexp_replace(
         fold_text(bindparam("search", type_=String)), r"[\\%_]", r"\\\&", "g"
     )
     pattern = "%" + func.regexp_replace(escaped_search, r"\s+", "%", "g", type_=String) + "%"
     # As a subquery, the pattern is computed once instead of for each row.
-    is_match = col(ClientRecord.search_text).like(select(pattern).scalar_subquery())
-    # The planner expects a bare LIKE to match almost nothing, and would read and sort every record.
-    # With coalesce it scans the sort order's index, and stops when the page is full.
-    return func.coalesce(is_match, false())
+    return folded_text.like(select(pattern).scalar_subquery())
 
 
 async def refresh_search_keys(

@@ -3,8 +3,10 @@
 import asyncio
 import hashlib
 import secrets
+from collections.abc import Mapping
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
+from functools import lru_cache
 from typing import Any
 
 import jwt
@@ -12,6 +14,7 @@ from passlib.context import CryptContext
 from pydantic import SecretStr
 
 JWT_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 # OWASP's minimum Argon2id parameters.
 password_context = CryptContext(
@@ -48,19 +51,25 @@ def encode_token(
     return jwt.encode(payload, secret.get_secret_value(), JWT_ALGORITHM)
 
 
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(token: str, audience: str, secret: str) -> Mapping[str, Any]:
+    """Cached, because an app sends the same token for 15 minutes. A failure is not cached."""
+    # PyJWT would compare exp with the system time instead of the caller's `now`.
+    return jwt.decode(
+        token,
+        secret,
+        [JWT_ALGORITHM],
+        audience=audience,
+        options={"verify_exp": False, "require": ["exp"]},
+    )
+
+
 def decode_token(
     token: str, audience: str, now: datetime, secret: SecretStr
-) -> dict[str, Any] | None:
+) -> Mapping[str, Any] | None:
     """Return the claims, or None when `token` is forged, expired or for another audience."""
     try:
-        claims = jwt.decode(
-            token,
-            secret.get_secret_value(),
-            [JWT_ALGORITHM],
-            audience=audience,
-            # PyJWT would compare exp with the system time instead of `now`.
-            options={"verify_exp": False, "require": ["exp"]},
-        )
+        claims = verify_token(token, audience, secret.get_secret_value())
     except jwt.InvalidTokenError:
         return None
     return claims if now.timestamp() < claims["exp"] else None

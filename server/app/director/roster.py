@@ -7,19 +7,22 @@ from pydantic import TypeAdapter
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
+    CompoundSelect,
     Select,
     bindparam,
     exists,
     func,
-    literal,
+    literal_column,
+    or_,
     select,
     tuple_,
+    union,
 )
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.artists.queries import add_avatar_url
-from app.clients.search import fold_text
+from app.clients.search import build_search_condition, fold_text
 from app.core.database import fetch_rows
 from app.core.pagination import build_page, decode_cursor
 from app.core.schemas import Text
@@ -31,7 +34,6 @@ from app.models.artist_flag import ArtistFlag, FlagKind
 
 NAME_SORT_KEY: TypeAdapter[tuple[Text, UUID]] = TypeAdapter(tuple[Text, UUID])
 SORT_NAME = func.lower(Artist.display_name)
-SEARCH_TEXT = fold_text(col(Artist.display_name) + " " + col(Account.email))
 IS_OPEN_FLAG = (col(ArtistFlag.artist_id) == Artist.id) & col(ArtistFlag.dismissed_at).is_(None)
 # Rendered inline, so that a prepared statement's plan can use the partial index ix_artist_pro_name.
 ROSTER_STATUSES: BindParameter[Any] = bindparam(
@@ -57,16 +59,32 @@ FILTERED_STATEMENTS = {
     RosterFilter.SUSPENDED: SELECT_ROSTER.where(col(Artist.status) == ArtistStatus.SUSPENDED),
 }
 
+HAS_MATCHING_NAME = build_search_condition(fold_text(col(Artist.display_name)))
+HAS_MATCHING_EMAIL = build_search_condition(fold_text(col(Account.email)))
+# An OR across two tables cannot use their trigram indexes.
+MATCHING_ACCOUNT_IDS: CompoundSelect[Any] = union(
+    select(col(Artist.auth_subject)).where(HAS_MATCHING_NAME),
+    select(col(Account.id)).where(
+        col(Account.kind) == literal_column("'artist'"), HAS_MATCHING_EMAIL
+    ),
+)
+# A shorter search has no trigram, and usually fills a page early in the scan by name.
+MIN_INDEXED_SEARCH_LENGTH = 3
+
 
 async def list_roster(
     session: AsyncSession, query: RosterQuery, signer: ImageUrlSigner
 ) -> RosterPage:
     statement = FILTERED_STATEMENTS[query.filter]
-    if query.search:
-        statement = statement.where(func.strpos(SEARCH_TEXT, fold_text(literal(query.search))) > 0)
+    if len(query.search) >= MIN_INDEXED_SEARCH_LENGTH:
+        statement = statement.where(col(Artist.auth_subject).in_(MATCHING_ACCOUNT_IDS))
+    elif query.search:
+        statement = statement.where(or_(HAS_MATCHING_NAME, HAS_MATCHING_EMAIL))
     if query.cursor:
         cursor_key = decode_cursor(query.cursor, NAME_SORT_KEY)
         statement = statement.where(tuple_(SORT_NAME, col(Artist.id)) > cursor_key)
-    rows = await fetch_rows(session, statement, {"row_limit": query.limit + 1})
+    rows = await fetch_rows(
+        session, statement, {"row_limit": query.limit + 1, "search": query.search}
+    )
     items = [add_avatar_url(row, signer) for row in rows]
     return build_page(RosterPage, items, query.limit, ("sort_name", "id"))

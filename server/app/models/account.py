@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import text
 from sqlmodel import Field, SQLModel
 
-from app.models.base import build_enum_type
+from app.models.base import build_enum_type, build_search_index
 
 
 class AccountKind(StrEnum):
@@ -13,6 +14,10 @@ class AccountKind(StrEnum):
 
 
 class Account(SQLModel, table=True):
+    __table_args__ = (
+        build_search_index("ix_account_email_search", "email", text("kind = 'artist'")),
+    )
+
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     # Trimmed and in lower case.
     email: str = Field(unique=True)

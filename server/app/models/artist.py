@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, Index, String, text
 from sqlmodel import Field, SQLModel
 
-from app.models.base import build_enum_type
+from app.models.base import build_enum_type, build_search_index
 
 
 class ArtistRole(StrEnum):
@@ -33,6 +33,8 @@ class Currency(StrEnum):
 class Artist(SQLModel, table=True):
     __table_args__ = (
         Index(None, "created_at", "id"),
+        Index("ix_artist_status_name", "status", text("lower(display_name)"), "id"),
+        build_search_index("ix_artist_name_search", "display_name"),
         Index(
             "ix_artist_pro_name",
             text("lower(display_name)"),

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
 from app.models.base import build_enum_type
@@ -17,7 +17,10 @@ class ArtistFlag(SQLModel, table=True):
     """An incident for a director to review."""
 
     __tablename__ = "artist_flag"
-    __table_args__ = (UniqueConstraint("booking_id", "kind"),)
+    __table_args__ = (
+        UniqueConstraint("booking_id", "kind"),
+        Index("ix_artist_flag_open", "artist_id", postgresql_where=text("dismissed_at IS NULL")),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     artist_id: UUID = Field(foreign_key="artist.id", index=True)

@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import Enum
+from sqlalchemy import Enum, Index, TextClause, column, func
 from sqlmodel import SQLModel
 
 SQLModel.metadata.naming_convention = {
@@ -22,4 +22,15 @@ def build_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401 (Field ty
         native_enum=False,
         length=32,
         values_callable=lambda members: [member.value for member in members],
+    )
+
+
+def build_search_index(name: str, column_name: str, condition: TextClause | None = None) -> Index:
+    """A trigram index for `fold_text(column) LIKE '%...%'`."""
+    return Index(
+        name,
+        func.fold_text(column(column_name)).label("folded_text"),
+        postgresql_using="gin",
+        postgresql_ops={"folded_text": "gin_trgm_ops"},
+        postgresql_where=condition,
     )

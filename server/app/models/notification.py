@@ -52,7 +52,7 @@ class Notification(SQLModel, table=True):
     title: str
     body: str
     # The id of the booking or ticket that `kind` refers to.
-    subject_id: UUID | None = None
+    subject_id: UUID | None = Field(default=None, index=True)
     created_at: datetime
     # When a device reported that it had displayed the notification.
     acknowledged_at: datetime | None = None

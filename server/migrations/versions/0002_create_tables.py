@@ -23,6 +23,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_account")),
         sa.UniqueConstraint("email", name=op.f("uq_account_email")),
     )
+    op.create_index(
+        "ix_account_email_search",
+        "account",
+        [sa.literal_column("fold_text(email)").label("folded_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("kind = 'artist'"),
+    )
     op.create_table(
         "device_registration",
         sa.Column("push_player_id", sa.String(), nullable=False),
@@ -82,6 +91,9 @@ def upgrade() -> None:
         "notification",
         ["recipient_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_subject_id"), "notification", ["subject_id"], unique=False
     )
     op.create_index(
         "ix_notification_unread",
@@ -151,11 +163,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_artist_created_at_id"), "artist", ["created_at", "id"], unique=False)
     op.create_index(
+        "ix_artist_name_search",
+        "artist",
+        [sa.literal_column("fold_text(display_name)").label("folded_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_text": "gin_trgm_ops"},
+        postgresql_where=None,
+    )
+    op.create_index(
         "ix_artist_pro_name",
         "artist",
         [sa.literal_column("lower(display_name)"), "id"],
         unique=False,
         postgresql_where=sa.text("status IN ('approved', 'suspended')"),
+    )
+    op.create_index(
+        "ix_artist_status_name",
+        "artist",
+        ["status", sa.literal_column("lower(display_name)"), "id"],
+        unique=False,
     )
     op.create_table(
         "client",
@@ -568,6 +595,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("booking_id", "kind", name=op.f("uq_artist_flag_booking_id_kind")),
     )
     op.create_index(op.f("ix_artist_flag_artist_id"), "artist_flag", ["artist_id"], unique=False)
+    op.create_index(
+        "ix_artist_flag_open",
+        "artist_flag",
+        ["artist_id"],
+        unique=False,
+        postgresql_where=sa.text("dismissed_at IS NULL"),
+    )
     op.create_table(
         "client_profile",
         sa.Column("artist_id", sa.Uuid(), nullable=False),
@@ -811,6 +845,11 @@ def downgrade() -> None:
     op.drop_table("message")
     op.drop_index(op.f("ix_client_profile_client_id"), table_name="client_profile")
     op.drop_table("client_profile")
+    op.drop_index(
+        "ix_artist_flag_open",
+        table_name="artist_flag",
+        postgresql_where=sa.text("dismissed_at IS NULL"),
+    )
     op.drop_index(op.f("ix_artist_flag_artist_id"), table_name="artist_flag")
     op.drop_table("artist_flag")
     op.drop_table("screenshot_upload")
@@ -896,10 +935,18 @@ def downgrade() -> None:
     )
     op.drop_table("password_reset")
     op.drop_table("client")
+    op.drop_index("ix_artist_status_name", table_name="artist")
     op.drop_index(
         "ix_artist_pro_name",
         table_name="artist",
         postgresql_where=sa.text("status IN ('approved', 'suspended')"),
+    )
+    op.drop_index(
+        "ix_artist_name_search",
+        table_name="artist",
+        postgresql_using="gin",
+        postgresql_ops={"folded_text": "gin_trgm_ops"},
+        postgresql_where=None,
     )
     op.drop_index(op.f("ix_artist_created_at_id"), table_name="artist")
     op.drop_table("artist")
@@ -913,6 +960,7 @@ def downgrade() -> None:
         table_name="notification",
         postgresql_where=sa.text("read_at IS NULL"),
     )
+    op.drop_index(op.f("ix_notification_subject_id"), table_name="notification")
     op.drop_index(op.f("ix_notification_recipient_id_created_at_id"), table_name="notification")
     op.drop_index(
         op.f("ix_notification_mail_due_at"),
@@ -922,4 +970,11 @@ def downgrade() -> None:
     op.drop_table("notification")
     op.drop_index(op.f("ix_device_registration_user_id"), table_name="device_registration")
     op.drop_table("device_registration")
+    op.drop_index(
+        "ix_account_email_search",
+        table_name="account",
+        postgresql_using="gin",
+        postgresql_ops={"folded_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("kind = 'artist'"),
+    )
     op.drop_table("account")
