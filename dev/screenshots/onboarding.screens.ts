@@ -73,7 +73,7 @@ test('application with problems', async ({ openArtistApp }) => {
   await page.getByRole('button', { name: 'TikTok' }).click();
   await page.getByLabel('TikTok handle').fill('555 123 4567');
   await pressButton(page, 'Submit application');
-  await page.getByText('Check your social handles.').waitFor();
+  await page.getByText('Check your TikTok handle.').waitFor();
   await captureScreen(page, 'application-refused-handle');
   await page.context().setOffline(true);
   await captureScreen(page, 'application-offline');

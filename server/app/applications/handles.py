@@ -18,11 +18,11 @@ class SocialPlatform(StrEnum):
     X = "x"
 
 
-# What precedes the name in a profile link. The lookaheads exclude links to posts and shares.
+# What precedes the name in a profile link. The lookaheads exclude links to posts, shares and ids.
 PROFILE_LINK_PREFIXES = {
     SocialPlatform.INSTAGRAM: r"instagram\.com/(?!(?:p|reels?|stories|share|explore)/)",
     SocialPlatform.TIKTOK: r"tiktok\.com/@",
-    SocialPlatform.YOUTUBE: r"youtube\.com/(?:c/|user/|channel/|(?!(?:watch|shorts|playlist)[/?]))",
+    SocialPlatform.YOUTUBE: r"youtube\.com/(?:c/|user/|(?!(?:channel|watch|shorts|playlist)[/?]))",
     SocialPlatform.PINTEREST: r"pinterest\.[a-z.]{2,6}/(?!pin/)",
     SocialPlatform.FACEBOOK: r"(?:facebook|fb)\.com/(?!(?:share|people|p|groups)/|\w+\.php)",
     SocialPlatform.X: r"(?:x|twitter)\.com/(?!i/)",

@@ -63,6 +63,7 @@ async def test_the_job_keeps_portfolio_images_avatars_and_screenshots(
             description="The app froze twice.",
             screenshot_path=storage_path,
             created_at=clock(),
+            updated_at=clock(),
         )
     )
     set_file_age(settings, clock, days=30)

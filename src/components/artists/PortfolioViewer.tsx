@@ -71,11 +71,16 @@ function ViewerContent({
                     style={[styles.page, { width, left: itemIndex * width }]}
                   >
                     <Animated.View style={[styles.fill, zoomStyle]}>
+                      {/* The cached thumbnail shows while the full image loads, and offline. */}
+                      <Picture
+                        source={item.thumbnailUrl}
+                        contentFit="contain"
+                        aria-hidden
+                        style={styles.picture}
+                      />
                       <Picture
                         source={item.url}
-                        placeholder={item.thumbnailUrl}
                         contentFit="contain"
-                        placeholderContentFit="contain"
                         allowDownscaling={false}
                         accessible
                         accessibilityLabel={`Picture ${itemIndex + 1}`}
@@ -119,7 +124,7 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden', backgroundColor: colors.black },
   fill: { flex: 1 },
   page: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'none' },
-  picture: { flex: 1, backgroundColor: colors.transparent },
+  picture: { position: 'absolute', inset: 0, backgroundColor: colors.transparent },
   closeButton: { position: 'absolute', left: GUTTER, backgroundColor: colors.sheet },
   pager: {
     position: 'absolute',

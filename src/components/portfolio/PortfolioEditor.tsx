@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useGridLayout } from './gridLayout';
 import { ImageActionSheet } from './ImageActionSheet';
@@ -39,7 +39,11 @@ export function PortfolioEditor({ images }: { images: PortfolioItem[] }): ReactE
 
   const imageCount = images.length + uploads.length;
   const freeSlotCount = MAX_PORTFOLIO_SIZE - imageCount;
-  const getTileStyle = (index: number) => [styles.tile, layout.tileSize, layout.getPosition(index)];
+  const getTileStyle = (index: number): StyleProp<ViewStyle> => [
+    styles.tile,
+    layout.tileSize,
+    layout.getPosition(index),
+  ];
 
   function cancelUpload(uploadId: string): void {
     queue.removeUpload(uploadId);

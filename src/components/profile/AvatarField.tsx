@@ -77,7 +77,7 @@ export function AvatarField(): ReactElement {
         isVisible={isConfirmingRemoval}
         title="Remove your profile picture?"
         message="Clients will see your initial instead."
-        confirmLabel="Remove"
+        confirmLabel="Remove picture"
         cancelLabel="Keep it"
         isDestructive
         isLoading={removeAvatar.isPending}

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   indicator: {
     position: 'absolute',
     right: GUTTER,
-    maxWidth: 260,
+    maxWidth: 288,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -26,10 +26,16 @@ interface SocialHandleFieldsProps {
 export function SocialHandleFields(props: SocialHandleFieldsProps): ReactElement {
   const { handles, getError, onChange } = props;
   const [isChoosingPlatform, setIsChoosingPlatform] = useState(false);
+  const [hasAddedHandle, setHasAddedHandle] = useState(false);
 
   function openPlatformSheet(): void {
     Keyboard.dismiss();
     setIsChoosingPlatform(true);
+  }
+
+  function addHandle(platform: SocialPlatform): void {
+    setHasAddedHandle(true);
+    onChange([...handles, { platform, handle: '' }]);
   }
 
   function setHandleText(editedItem: SocialHandle, text: string): void {
@@ -51,6 +57,7 @@ export function SocialHandleFields(props: SocialHandleFieldsProps): ReactElement
             label={`${label} handle`}
             icon={icon}
             placeholder="@name or profile link"
+            autoFocus={hasAddedHandle}
             inputMode="email"
             autoCapitalize="none"
             autoComplete="off"
@@ -90,7 +97,7 @@ export function SocialHandleFields(props: SocialHandleFieldsProps): ReactElement
         onClose={() => setIsChoosingPlatform(false)}
         actions={PLATFORMS.map(platform => ({
           ...SOCIAL_PLATFORMS[platform],
-          onPress: () => onChange([...handles, { platform, handle: '' }]),
+          onPress: () => addHandle(platform),
         }))}
       />
     </>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { SOCIAL_PLATFORMS } from '../../components/artists/labels';
 import type { SocialHandle } from '../../generated';
 import { useSubmitApplication } from '../../hooks/queries/application';
 import { MIN_PORTFOLIO_SIZE } from '../../hooks/queries/portfolio';
@@ -45,8 +46,9 @@ export function useApplicationForm(
     if (hasAttempted && missingParts.length > 0) {
       return missingParts;
     }
-    if (handles.some(getHandleError)) {
-      return ['Check your social handles.'];
+    const refusedHandle = handles.find(getHandleError);
+    if (refusedHandle) {
+      return [`Check your ${SOCIAL_PLATFORMS[refusedHandle.platform].label} handle.`];
     }
     return error ? [describeError(error)] : [];
   }
