@@ -45,7 +45,7 @@ async def seed_incident(
             artist_id=artist.id,
             booking_id=booking.id,
             kind=FlagKind.LATE_CANCELLATION if reason else FlagKind.NO_SHOW,
-            created_at=start_at + (timedelta(hours=-3) if reason else timedelta(minutes=15)),
+            created_at=start_at + (timedelta(minutes=-200) if reason else timedelta(minutes=15)),
         )
     )
 

@@ -30,6 +30,7 @@ PUBLIC = AccessRule(CALLERS, "anonymous")
 ANY_USER = AccessRule(USERS, "artist")
 ARTIST_OR_DIRECTOR = AccessRule(ARTISTS | DIRECTORS, "artist")
 ANY_ARTIST = AccessRule(ARTISTS, "artist")
+# The route admits any artist, and its service refuses a suspended one.
 UNSUSPENDED_ARTIST = AccessRule(ARTISTS - {"suspended_artist"}, "artist")
 APPROVED_ARTIST = AccessRule(APPROVED_ARTISTS, "artist")
 ANY_CLIENT = AccessRule(CLIENTS, "client")

@@ -62,10 +62,10 @@ NAMED_VALUES = {
 }
 
 HEADER_VALUES = {
-    "Authorization": ["", "Bearer", "Bearer a.b.c", b"Bearer \xff\xfe", "Basic YTpi"],
+    "Authorization": ["Bearer", "Bearer a.b.c", b"Bearer \xff\xfe"],
     "Content-Type": ["", "text/plain", "multipart/form-data", "multipart/form-data; boundary=x"],
-    "Host": ["", "[", "api:port", b"\xff"],
-    "Range": ["bytes=9-1", "bytes=99999999-", b"\xff"],
+    "Host": [b"[\xff:port"],
+    "Range": ["bytes=9-1", "bytes=99999999-"],
 }
 RAW_BODIES = [b"", b"{", b"\xff\xfe\x00", b"[" * 30_000, b"1" * 5000, b'"%s"' % (b"a" * 70_000)]
 

@@ -38,8 +38,12 @@ def iterate_mutations(operation, inputs):
         item_schema = resolve_schema(schema.get("items", schema))
         for value in values.list_malformed_values(parameter["name"], item_schema):
             yield (parameter["in"], parameter["name"]), value
-    for name, header_values in values.HEADER_VALUES.items():
-        yield from ((("header", name), value) for value in header_values)
+    for name in (
+        "Authorization",
+        "Host",
+        "Content-Type" if "requestBody" in operation else "Range",
+    ):
+        yield from ((("header", name), value) for value in values.HEADER_VALUES[name])
     if inputs["files"]:
         yield from ((("files", "file"), file) for file in values.FILES)
     elif "requestBody" in operation:

@@ -20,9 +20,9 @@ import { ApiError } from '../../services/http/apiError';
 
 const REJECTION_SUGGESTIONS = [
   'Photos too dark',
-  'Photos are filtered',
+  'Too many filters',
   'Show more range',
-  "We couldn't verify your handles",
+  'Handles not found',
 ];
 
 interface DecisionActionsProps {
@@ -104,7 +104,7 @@ export function DecisionActions({ application, artistName }: DecisionActionsProp
       <ReasonSheet
         isVisible={pendingDecision === 'reject'}
         isRequired
-        title="What should change?"
+        title="Reject this application?"
         suggestions={REJECTION_SUGGESTIONS}
         hint="The artist will see this and can resubmit."
         characterLimit={REASON_CHARACTER_LIMIT}

@@ -34,7 +34,7 @@ function describeIncident(flag: OpenFlag): string {
     return "Didn't join the call";
   }
   const notice = formatDuration(Date.parse(flag.bookingStartAt) - Date.parse(flag.createdAt));
-  return `${notice} before: “${flag.cancelReason}”`;
+  return `${notice} before the start\n“${flag.cancelReason}”`;
 }
 
 function FlagRow({ artistId, flag }: { artistId: string; flag: OpenFlag }): ReactElement {

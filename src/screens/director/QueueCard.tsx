@@ -42,9 +42,7 @@ export function QueueCard({ application }: { application: QueuedApplication }): 
           <AppText variant="bodyStrong" numberOfLines={1}>
             {artist.displayName}
           </AppText>
-          <AppText variant="secondary">
-            {formatSessionOffer(artist)} · {waitingTime}
-          </AppText>
+          <AppText variant="secondary">{formatSessionOffer(artist)}</AppText>
         </Column>
         <Icon name="chevron-right" color="caption" />
       </Row>
@@ -52,6 +50,9 @@ export function QueueCard({ application }: { application: QueuedApplication }): 
       <Row isWrapping gap={6}>
         <Tag label={statusLabel} tone={isNew ? 'accent' : 'warning'} />
         {isResubmission && <Tag label="Resubmitted" icon="refresh" />}
+        <AppText variant="caption" style={styles.waitingTime}>
+          {waitingTime}
+        </AppText>
       </Row>
     </Card>
   );
@@ -74,6 +75,7 @@ function ThumbnailStrip({ portfolio }: { portfolio: PortfolioItem[] }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  waitingTime: { marginLeft: 'auto' },
   thumbnail: { flex: 1, aspectRatio: 0.84, borderRadius: radii.picture },
   hiddenCount: {
     position: 'absolute',

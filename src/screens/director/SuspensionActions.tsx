@@ -11,7 +11,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 
 const SUSPENSION_SUGGESTIONS = [
-  'Repeated late cancellations',
+  'Late cancellations',
   'Missed sessions',
   'Shared contact details',
   'Unprofessional conduct',
