@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ArtistSummaryRow } from './ArtistSummaryRow';
 import { formatWaitingTime } from './reviewText';
 import { AppText } from '../../components/AppText';
-import { ArtistAvatar } from '../../components/artists/ArtistAvatar';
-import { formatSessionOffer } from '../../components/artists/labels';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Picture } from '../../components/Picture';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { colors } from '../../config/colors';
 import { radii } from '../../config/layout';
@@ -36,16 +34,7 @@ export function QueueCard({ application }: { application: QueuedApplication }): 
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Review', { artistId: artist.id })}
     >
-      <Row gap={12}>
-        <ArtistAvatar artist={artist} size={44} />
-        <Column isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {artist.displayName}
-          </AppText>
-          <AppText variant="secondary">{formatSessionOffer(artist)}</AppText>
-        </Column>
-        <Icon name="chevron-right" color="caption" />
-      </Row>
+      <ArtistSummaryRow artist={artist} />
       <ThumbnailStrip portfolio={artist.portfolio} />
       <Row isWrapping gap={6}>
         <Tag label={statusLabel} tone={isNew ? 'accent' : 'warning'} />

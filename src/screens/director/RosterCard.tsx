@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { ArtistAvatar } from '../../components/artists/ArtistAvatar';
-import { formatSessionOffer } from '../../components/artists/labels';
+import { ArtistSummaryRow } from './ArtistSummaryRow';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import type { RosterEntry } from '../../generated';
 import { formatCount } from '../../utils/text';
@@ -34,16 +31,7 @@ export function RosterCard({ artist }: { artist: RosterEntry }): ReactElement {
       onPress={() => navigation.navigate('Review', { artistId: artist.id })}
       style={styles.card}
     >
-      <Row gap={12}>
-        <ArtistAvatar artist={artist} size={48} />
-        <Column isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {artist.displayName}
-          </AppText>
-          <AppText variant="secondary">{formatSessionOffer(artist)}</AppText>
-        </Column>
-        <Icon name="chevron-right" color="caption" />
-      </Row>
+      <ArtistSummaryRow artist={artist} />
       {tags.length > 0 && (
         <Row isWrapping gap={6}>
           {tags.map(tag => (
