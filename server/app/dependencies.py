@@ -10,7 +10,13 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.artists.rules import ensure_approved
-from app.auth.principal import Principal, Role, authenticate_token, build_session_expired_error
+from app.auth.principal import (
+    Principal,
+    Role,
+    authenticate_token,
+    build_session_expired_error,
+    prevent_account_deletion,
+)
 from app.core.errors import ForbiddenError
 from app.core.schemas import STORABLE_TEXT_PATTERN
 from app.resources import Resources
@@ -72,6 +78,8 @@ class AccessRule:
             raise ForbiddenError("wrong_role", "This account can't do that.")
         if self.requires_approval:
             ensure_approved(principal.status)
+        if request.method != "GET":
+            await prevent_account_deletion(session, principal)
         return principal
 
 

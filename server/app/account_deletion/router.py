@@ -23,4 +23,6 @@ async def delete_account(
 ) -> None:
     """A wrong password is 422, because an app answers 401 by refreshing and repeating."""
     await resources.rate_limiter.count_request(DELETION_LIMIT, user.account_id)
+    # Releases authentication's shared lock, on which two concurrent deletions would deadlock.
+    await session.rollback()
     await service.delete_account(session, resources.storage, user, body.password, now)

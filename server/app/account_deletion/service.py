@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,11 +24,11 @@ from app.models.application import Application
 from app.models.artist import ArtistStatus
 from app.models.artist_flag import ArtistFlag
 from app.models.availability import Availability
-from app.models.booking import Booking, Party
+from app.models.booking import Booking, BookingStatus, Party
 from app.models.client import Client
 from app.models.device_registration import DeviceRegistration
 from app.models.director_action import DirectorAction
-from app.models.notification import Notification, NotificationKind
+from app.models.notification import Notification
 from app.models.portfolio_image import PortfolioImage
 from app.support.deletion import delete_artist_tickets
 
@@ -44,25 +45,27 @@ ANONYMOUS_ARTIST_FIELDS = {
     "avatar_path": None,
 }
 ANONYMOUS_CLIENT_FIELDS = {"first_name": "Former client", "time_zone": "UTC"}
-# The other party keeps these, to learn which bookings will not take place.
-RETAINED_KINDS = (NotificationKind.BOOKING_CANCELLED, NotificationKind.BOOKING_DECLINED)
+# The statuses whose cancel_reason each party wrote.
+ARTIST_REASON_STATUSES = (BookingStatus.DECLINED, BookingStatus.CANCELLED_ARTIST)
+CLIENT_REASON_STATUSES = (BookingStatus.CANCELLED_CLIENT,)
 
 
 async def delete_account(
     session: AsyncSession, storage: FileStorage, user: Principal, password: str, now: datetime
 ) -> None:
-    account = await session.get(Account, user.account_id, with_for_update={"key_share": True})
+    # Waits for the writes that this account has in flight; later ones answer 401.
+    account = await session.get(Account, user.account_id, with_for_update=True)
     if account is None:
         raise build_session_expired_error()
     if not await verify_password(password, account.password_hash):
         raise InvalidInputError("password", "That password isn't right.", "wrong_password")
 
+    await delete_notifications(session, user.id)
     if user.role is Role.CLIENT:
         await erase_client(session, user.id, now)
     else:
         await erase_artist(session, storage, user.id, now)
     await delete_sent_messages(session, user.id)
-    await delete_notifications(session, user.id)
     await session.exec(delete(DeviceRegistration).filter_by(user_id=user.id))
     # Cascades to the refresh tokens and the reset code, and clears auth_subject.
     await session.delete(account)
@@ -74,6 +77,10 @@ async def erase_artist(
     session: AsyncSession, storage: FileStorage, artist_id: UUID, now: datetime
 ) -> None:
     artist = await lock_artist(session, artist_id)
+    # Anonymized first, so that the cancellation notices do not hold her name.
+    avatar_path = artist.avatar_path
+    artist.sqlmodel_update(ANONYMOUS_ARTIST_FIELDS)
+    await erase_reasons(session, col(Booking.artist_id) == artist_id, ARTIST_REASON_STATUSES)
     await end_open_bookings(
         session, party=Party.ARTIST, artist_id=artist_id, reason=CANCEL_REASON, now=now
     )
@@ -81,26 +88,40 @@ async def erase_artist(
         select(PortfolioImage.storage_path).filter_by(artist_id=artist_id)
     )
     screenshot_paths = await delete_artist_tickets(session, artist_id)
-    delete_images_after_commit(
-        session, storage, [artist.avatar_path, *portfolio_paths, *screenshot_paths]
-    )
+    delete_images_after_commit(session, storage, [avatar_path, *portfolio_paths, *screenshot_paths])
     for model in (PortfolioImage, Application, Availability, ArtistFlag, DirectorAction):
         await session.exec(delete(model).filter_by(artist_id=artist_id))
     await erase_artist_records(session, artist_id)
-    artist.sqlmodel_update(ANONYMOUS_ARTIST_FIELDS)
     for resource in (ChangedResource.ACCOUNT, ChangedResource.APPLICATION):
         queue_change(session, DIRECTORS_TOPIC, resource, artist_id)
 
 
 async def erase_client(session: AsyncSession, client_id: UUID, now: datetime) -> None:
+    # Waits for her artists' writes about her. The fixed order prevents a deadlock.
+    artist_ids = await session.exec(
+        select(Booking.artist_id).filter_by(client_id=client_id).distinct()
+    )
+    for artist_id in sorted(artist_ids):
+        await lock_artist(session, artist_id)
+    await session.exec(update(Client).filter_by(id=client_id).values(ANONYMOUS_CLIENT_FIELDS))
+    await erase_reasons(session, col(Booking.client_id) == client_id, CLIENT_REASON_STATUSES)
     await end_open_bookings(
         session, party=Party.CLIENT, client_id=client_id, reason=CANCEL_REASON, now=now
     )
-    await session.exec(update(Client).filter_by(id=client_id).values(ANONYMOUS_CLIENT_FIELDS))
     await session.exec(
         update(Booking).filter_by(client_id=client_id).values(goal_note="", client_products="")
     )
     await erase_client_records(session, client_id)
+
+
+async def erase_reasons(
+    session: AsyncSession, is_party: ColumnElement[bool], statuses: tuple[BookingStatus, ...]
+) -> None:
+    await session.exec(
+        update(Booking)
+        .where(is_party, col(Booking.status).in_(statuses))
+        .values(cancel_reason=None)
+    )
 
 
 async def delete_notifications(session: AsyncSession, user_id: UUID) -> None:
@@ -110,8 +131,5 @@ async def delete_notifications(session: AsyncSession, user_id: UUID) -> None:
     # As a join, the planner scans every notification.
     booking_ids = func.array(select(Booking.id).where(is_party).scalar_subquery())
     await session.exec(
-        delete(Notification).where(
-            col(Notification.subject_id) == func.any(booking_ids),
-            col(Notification.kind).not_in(RETAINED_KINDS),
-        )
+        delete(Notification).where(col(Notification.subject_id) == func.any(booking_ids))
     )

@@ -105,6 +105,10 @@ class SmtpMailer:
             if reply_code >= MIN_PERMANENT_REPLY_CODE:
                 raise MailRejectedError(f"RCPT was answered with {reply_code}") from None
             raise
+        except smtplib.SMTPDataError as error:
+            if error.smtp_code >= MIN_PERMANENT_REPLY_CODE:
+                raise MailRejectedError(f"DATA was answered with {error.smtp_code}") from None
+            raise
 
 
 def create_smtp_mailer(settings: Settings) -> Mailer:

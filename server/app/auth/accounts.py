@@ -71,8 +71,15 @@ async def create_client_account(
 
 async def verify_credentials(session: AsyncSession, email: str, password: str) -> Account:
     """An unknown `email` and a wrong `password` take the same time and raise the same error."""
+    error = UnauthorizedError("invalid_credentials", "That e-mail and password don't match.")
     account = (await session.exec(select(Account).where(Account.email == email))).first()
     is_valid = await verify_password(password, account.password_hash if account else None)
     if account is None or not is_valid:
-        raise UnauthorizedError("invalid_credentials", "That e-mail and password don't match.")
+        raise error
+    # A reset or a deletion may have committed during the verification.
+    statement = (
+        select(Account.password_hash).filter_by(id=account.id).with_for_update(key_share=True)
+    )
+    if (await session.exec(statement)).first() != account.password_hash:
+        raise error
     return account

@@ -22,6 +22,7 @@ from app.core.database import fetch_row
 from app.core.errors import UnauthorizedError
 from app.core.security import decode_token, encode_token
 from app.core.settings import Settings
+from app.models.account import Account
 from app.models.artist import Artist, ArtistStatus
 from app.models.client import Client
 
@@ -58,6 +59,11 @@ SELECT_USER: Executable = union_all(
         col(Client.auth_subject) == bindparam("account_id")
     ),
 )
+LOCK_ACCOUNT = (
+    select(col(Account.id))
+    .where(col(Account.id) == bindparam("account_id"))
+    .with_for_update(read=True, key_share=True)
+)
 
 
 def build_session_expired_error() -> UnauthorizedError:
@@ -89,3 +95,9 @@ async def authenticate_token(
         time_zone=user["time_zone"],
         token_expires_at=datetime.fromtimestamp(claims["exp"], UTC),
     )
+
+
+async def prevent_account_deletion(session: AsyncSession, principal: Principal) -> None:
+    """Make a deletion wait for this transaction, so that it also erases what this one writes."""
+    if await fetch_row(session, LOCK_ACCOUNT, {"account_id": principal.account_id}) is None:
+        raise build_session_expired_error()

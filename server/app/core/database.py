@@ -10,6 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 3
+# A frozen process must not keep its locks, nor fill the pool with writes that wait for them.
+WRITE_TIMEOUT_OPTIONS = "-c lock_timeout=10s -c idle_in_transaction_session_timeout=60s"
 
 Row = dict[str, Any]
 
@@ -26,7 +28,10 @@ class Database:
             "hide_parameters": True,
         }
         self.write_engine = create_async_engine(
-            url, pool_pre_ping=True, connect_args=build_connect_args(), **pool_options
+            url,
+            pool_pre_ping=True,
+            connect_args=build_connect_args(WRITE_TIMEOUT_OPTIONS),
+            **pool_options,
         )
         self.read_engine = create_async_engine(
             url,

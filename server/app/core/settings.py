@@ -4,12 +4,14 @@ from pathlib import Path
 from typing import Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 
 class DatabaseSettings(BaseSettings):
     """The subset that migrations and the command line need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: SecretStr
 

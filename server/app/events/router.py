@@ -5,6 +5,7 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from app.adapters.event_bus import PayloadQueue
 from app.auth.principal import Principal, Role, authenticate_token
@@ -36,7 +37,7 @@ async def authenticate_socket(socket: WebSocket, resources: Resources) -> Princi
             )
     except (TimeoutError, UnauthorizedError):
         raise WebSocketException(CLOSE_UNAUTHORIZED) from None
-    except OperationalError:
+    except (OperationalError, PoolTimeoutError):
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER) from None
 
 

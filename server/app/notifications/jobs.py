@@ -1,14 +1,15 @@
 from datetime import datetime, timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.tokens import REFRESH_TOKEN_LIFETIME
+from app.bookings.due_bookings import process_due_bookings
 from app.jobs import Job
 from app.models.account import Account
 from app.models.artist import Artist
-from app.models.booking import Booking
 from app.models.client import Client
 from app.models.device_registration import DeviceRegistration
 from app.models.notification import Notification
@@ -25,14 +26,8 @@ FALLBACK_MAIL_FOOTER = (
 
 async def send_reminders(resources: Resources) -> None:
     for rule in REMINDER_RULES:
-        statement = select(Booking.id).where(is_reminder_due(rule, resources.clock()))
-        async with resources.database.open_read_session() as session:
-            booking_ids = (await session.exec(statement)).all()
-        # One transaction per booking holds at most one artist lock at a time.
-        for booking_id in booking_ids:
-            async with resources.open_transaction() as session:
-                booking = await session.get_one(Booking, booking_id)
-                await send_reminder(session, booking, rule, resources.clock())
+        is_due = is_reminder_due(rule, resources.clock())
+        await process_due_bookings(resources, is_due, partial(send_reminder, rule))
 
 
 async def find_user_email(session: AsyncSession, user_id: UUID) -> str | None:

@@ -70,7 +70,7 @@ def is_reminder_due(rule: ReminderRule, now: datetime) -> ColumnElement[bool]:
 
 
 async def send_reminder(
-    session: AsyncSession, booking: Booking, rule: ReminderRule, now: datetime
+    rule: ReminderRule, session: AsyncSession, booking: Booking, now: datetime
 ) -> None:
     """Notify both parties, unless a cancellation or another worker took the lock first."""
     await lock_booking(session, booking)

@@ -1,5 +1,7 @@
 import pytest
 
+from app.models.account import Account
+
 SIGNUP = {"email": "ada@example.com", "password": "correct horse", "acceptedTerms": True}
 
 
@@ -77,3 +79,21 @@ async def test_client_name_cannot_hold_contact_details(api):
     response = await api.post("/client/signup", json=body)
 
     assert response.json()["fields"] == {"firstName": "Personal contact details can't be shared."}
+
+
+async def test_login_fails_when_password_changes_during_verification(
+    api, factory, artist, monkeypatch
+):
+    [account] = await factory.list_rows(Account)
+
+    async def verify_and_change_password(password, password_hash):
+        await factory.update_row(account, password_hash="changed")
+        return True
+
+    monkeypatch.setattr("app.auth.accounts.verify_password", verify_and_change_password)
+
+    response = await api.post(
+        "/auth/login", json={"email": artist.email, "password": artist.password}
+    )
+
+    assert response.status_code == 401

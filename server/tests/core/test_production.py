@@ -75,3 +75,11 @@ async def test_command_line_creates_director(api, settings):
 
     me = await api.get("/me", headers={"Authorization": f"Bearer {token}"})
     assert me.json()["role"] == "director"
+
+
+@pytest.mark.usefixtures("production_environment")
+def test_empty_setting_counts_as_missing(monkeypatch):
+    monkeypatch.setenv("MEDIA_DIRECTORY", "")
+
+    with pytest.raises(SystemExit, match="MEDIA_DIRECTORY"):
+        create_app()

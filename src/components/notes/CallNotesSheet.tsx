@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptionedText } from './CaptionedText';
@@ -12,6 +12,7 @@ import { GUTTER } from '../../config/layout';
 import type { ArtistBooking } from '../../generated';
 import { useSessionNote } from '../../hooks/queries/notes';
 import { useHomeBarInset } from '../../hooks/useBottomInset';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useAutosaveResumption } from '../../hooks/useNoteField';
 import { ChatThread } from '../chat/ChatThread';
 import { ChipGroup } from '../Chip';
@@ -43,18 +44,7 @@ export function CallNotesSheet(props: CallNotesSheetProps): ReactElement | null 
   // Loaded with the call, so that the note is at hand if the connection later drops.
   useSessionNote(booking.id);
   useAutosaveResumption(booking.id, isVisible);
-
-  const closeSheet = useEffectEvent(onClose);
-  useEffect(() => {
-    if (!isVisible) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible]);
+  useHardwareBack(isVisible, onClose);
 
   if (!isVisible) {
     return null;
