@@ -13,6 +13,7 @@ test('home and earnings of a busy pro', async ({ openArtistApp }) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'home-offline');
   await page.context().setOffline(false);
+  await expect(page.getByText(/^Offline/)).toHaveCount(0);
   await page.getByRole('button', { name: 'Support' }).evaluate(row => row.scrollIntoView());
   await captureScreen(page, 'home-end');
   await pressButton(page, EARNINGS_BUTTON);

@@ -18,8 +18,8 @@ import { ChipGroup } from '../../components/Chip';
 
 const KIND_OPTIONS = [
   { value: 'blockedDay', label: 'Away all day' },
-  { value: 'blockedHours', label: 'Away some hours' },
-  { value: 'openHours', label: 'Different hours' },
+  { value: 'blockedHours', label: 'Partly away' },
+  { value: 'openHours', label: 'Other hours' },
 ] as const;
 
 type ExceptionKind = (typeof KIND_OPTIONS)[number]['value'];

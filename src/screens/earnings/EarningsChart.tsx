@@ -8,6 +8,7 @@ import { ChartBar } from '../../components/earnings/ChartBar';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
+import { sizes } from '../../config/layout';
 import type { Currency, Earnings, EarningsMonth } from '../../generated';
 import { useMe } from '../../hooks/queries/me';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -120,6 +121,12 @@ export function EarningsChart({
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start' },
-  bars: { minHeight: MAX_BAR_HEIGHT + 44, alignItems: 'stretch', marginHorizontal: -6 },
-  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
+  bars: { alignItems: 'stretch', marginHorizontal: -6 },
+  month: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
 });

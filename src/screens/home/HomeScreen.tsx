@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
 
 function HomeSections({ home }: { home: Home }): ReactElement {
   const navigation = useNavigation();
-  const { nextBooking, laterBookings, earlierBookings } = useAgenda(home.bookings);
+  const { nextBooking, laterBookings, earlierBookings, hasBookingToday } = useAgenda(home.bookings);
 
   return (
     <>
@@ -65,7 +65,9 @@ function HomeSections({ home }: { home: Home }): ReactElement {
       ))}
       {laterBookings.length === 0 && (
         <Card>
-          <AppText variant="secondary">Nothing else on your schedule today.</AppText>
+          <AppText variant="secondary">
+            {hasBookingToday ? 'Nothing else on your schedule today.' : 'No sessions today.'}
+          </AppText>
         </Card>
       )}
 

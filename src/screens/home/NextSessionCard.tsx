@@ -17,7 +17,7 @@ import { useToday } from '../../hooks/useToday';
 import { getRoomState } from '../../utils/bookingStatus';
 import { formatRelativeDay } from '../../utils/calendarDay';
 import { formatDuration } from '../../utils/duration';
-import { formatTimeRange, getCalendarDay } from '../../utils/zonedTime';
+import { formatTime, formatTimeRange, getCalendarDay } from '../../utils/zonedTime';
 
 export function NextSessionCard({ booking }: { booking: ArtistBooking }): ReactElement {
   const navigation = useNavigation();
@@ -64,7 +64,7 @@ export function NextSessionCard({ booking }: { booking: ArtistBooking }): ReactE
         </Row>
         {!isRoomOpen && (
           <AppText variant="caption" color="onAccent" style={styles.hint}>
-            Join opens 5 minutes before the start
+            {`Opens at ${formatTime(booking.roomOpensAt, timeZone)}`}
           </AppText>
         )}
       </Column>

@@ -59,7 +59,8 @@ export function RequestsCard({ requests }: { requests: PendingRequest[] }): Reac
 
 function ExpiryCountdown({ label, expiresAt }: { label: string; expiresAt: string }): ReactElement {
   const remainingTime = useCurrentTime(now => formatDuration(Date.parse(expiresAt) - now));
-  return <AppText variant="secondary" color="warning">{`${label} ${remainingTime}`}</AppText>;
+  const unbreakableTime = remainingTime.replaceAll(' ', '\u00A0');
+  return <AppText variant="secondary" color="warning">{`${label} ${unbreakableTime}`}</AppText>;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ interface Agenda {
   /** Today's bookings after and before `nextBooking`. */
   laterBookings: ArtistBooking[];
   earlierBookings: ArtistBooking[];
+  hasBookingToday: boolean;
 }
 
 /** A booking past its end stays next until its room closes, or a later booking's room opens. */
@@ -36,5 +37,6 @@ export function useAgenda(bookings: ArtistBooking[]): Agenda {
     nextBooking: bookings[nextIndex],
     laterBookings: bookings.slice(nextIndex + 1).filter(isToday),
     earlierBookings: bookings.slice(0, nextIndex).filter(isToday),
+    hasBookingToday: bookings.some(isToday),
   };
 }

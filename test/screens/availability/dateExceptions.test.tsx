@@ -83,7 +83,7 @@ test('some hours of a date can be blocked', async () => {
   await openNewException();
 
   await pressChoice('checkbox', 'Tuesday 13 April');
-  await pressChoice('radio', 'Away some hours');
+  await pressChoice('radio', 'Partly away');
   await chooseHour('From', '2 PM');
   await pressButton('Save');
 
@@ -95,7 +95,7 @@ test('different hours replace a day away', async () => {
   await openNewException();
 
   await pressChoice('checkbox', 'Tuesday 13 April');
-  await pressChoice('radio', 'Different hours');
+  await pressChoice('radio', 'Other hours');
   await pressButton('Save');
 
   await screen.findByText('9:00 AM – 5:00 PM only');
