@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { DECLINED_TIME_ZONE_KEY } from '../../src/services/account/storageKeys';
 import { createApi } from '../../src/services/http/createApi';
+import { getSystemTimeZone } from '../../src/utils/zonedTime';
 import { createDevApi, getPreviewApiUrl } from '../devApi';
 import { buildSignInEntries } from '../signInEntries';
-import type { PreviewApp } from '../storageKeys';
+import { getStoragePrefix, type PreviewApp } from '../storageKeys';
 import {
   ARTIST_ACCOUNTS,
   BUSY_ARTIST,
@@ -26,6 +28,11 @@ export function DevPanel(): ReactElement {
     const api = createApi(getPreviewApiUrl(), []);
     const { data: tokens } = await api.logIn({ body: { email, password: TEST_PASSWORD } });
     Object.assign(localStorage, buildSignInEntries(app, tokens));
+    // The test accounts live in fixed time zones, so the prompt to change hers stays closed.
+    localStorage.setItem(
+      getStoragePrefix(app, 'plain') + DECLINED_TIME_ZONE_KEY,
+      getSystemTimeZone(),
+    );
     setLoadCounts(counts => ({ ...counts, [app]: counts[app] + 1 }));
     setStatusText(`Signed in as ${email}`);
   }

@@ -39,7 +39,7 @@ async def upload_avatar(
     signer: UrlSigner,
 ) -> OwnArtist:
     """Replaces the avatar, so a repeated request needs no Idempotency-Key."""
-    upload = await receive_image(file, artist.id, session, resources)
+    upload = await receive_image(file, artist, session, resources)
     await service.replace_avatar(session, resources.storage, artist.id, upload)
     return await fetch_own_artist(session, artist.id, signer)
 

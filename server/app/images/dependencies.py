@@ -4,12 +4,12 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Depends, Request, UploadFile
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.adapters.rate_limiter import RateLimit
+from app.auth.principal import Principal, prevent_account_deletion
 from app.core.body_limit import IMAGE_TOO_LARGE_MESSAGE, MAX_IMAGE_BYTES
 from app.core.errors import PayloadTooLargeError
 from app.dependencies import get_resources
@@ -32,7 +32,7 @@ UrlSigner = Annotated[ImageUrlSigner, Depends(get_url_signer)]
 
 
 async def receive_image(
-    file: UploadFile, user_id: UUID, session: AsyncSession, resources: Resources
+    file: UploadFile, user: Principal, session: AsyncSession, resources: Resources
 ) -> ProcessedImage:
     """Rate-limit, validate and process an upload.
 
@@ -40,8 +40,10 @@ async def receive_image(
     authentication used to the pool while the image is processed.
     """
     await session.rollback()
-    await resources.rate_limiter.count_request(UPLOAD_LIMIT, user_id)
+    await resources.rate_limiter.count_request(UPLOAD_LIMIT, user.id)
     content = await file.read()
     if len(content) > MAX_IMAGE_BYTES:
         raise PayloadTooLargeError("image_too_large", IMAGE_TOO_LARGE_MESSAGE)
-    return await asyncio.get_running_loop().run_in_executor(image_executor, process_image, content)
+    image = await asyncio.get_running_loop().run_in_executor(image_executor, process_image, content)
+    await prevent_account_deletion(session, user)
+    return image

@@ -26,7 +26,7 @@ async def add_portfolio_image(
     now: Now,
     idempotency_key: IdempotencyKey = None,
 ) -> PortfolioItem:
-    upload = await receive_image(file, artist.id, session, resources)
+    upload = await receive_image(file, artist, session, resources)
     image = await service.add_image(
         session, resources.storage, artist.id, upload, idempotency_key, now
     )

@@ -64,7 +64,7 @@ async def upload_screenshot(
     now: Now,
     idempotency_key: IdempotencyKey = None,
 ) -> UploadedScreenshot:
-    image = await receive_image(file, artist.id, session, resources)
+    image = await receive_image(file, artist, session, resources)
     upload = await screenshots.store_screenshot(
         session, resources.storage, artist.id, image, idempotency_key, now
     )

@@ -3,9 +3,11 @@ import asyncio
 from sqlalchemy import text
 
 from app.artists.locks import lock_artist
+from app.images.processing import process_image
 from app.models.booking import Booking
 from app.models.notification import Notification
 from app.models.session_note import SessionNote
+from tests.helpers.images import upload_image
 
 COUNT_LOCK_WAITS = text(
     "SELECT count(*) FROM pg_stat_activity "
@@ -65,3 +67,18 @@ async def test_earlier_cancellation_keeps_neither_name_nor_reason(factory, artis
 
     assert (await factory.reload_row(booking)).cancel_reason is None
     assert await factory.list_rows(Notification) == []
+
+
+async def test_upload_that_outlasts_deletion_leaves_no_file(artist, settings, monkeypatch):
+    loop = asyncio.get_running_loop()
+
+    def delete_account_and_process_image(content):
+        asyncio.run_coroutine_threadsafe(delete_account(artist), loop).result()
+        return process_image(content)
+
+    monkeypatch.setattr("app.images.dependencies.process_image", delete_account_and_process_image)
+
+    response = await upload_image(artist)
+
+    assert response.status_code == 401
+    assert list(settings.media_directory.rglob("*.jpg")) == []

@@ -9,7 +9,7 @@ from app.adapters.mail import create_smtp_mailer
 
 
 class SmtpServer:
-    """A loopback SMTP server. `replies` overrides the reply to a verb, or to "CONNECT"."""
+    """A loopback SMTP server. `replies` overrides the reply to a verb, "CONNECT" or "CONTENT"."""
 
     def __init__(self):
         self.port = None
@@ -43,7 +43,7 @@ class SmtpServer:
         self.messages.append(email.message_from_bytes(content, policy=email.policy.default))
         self.message_received.set()
         await self.is_responsive.wait()
-        writer.write(b"250 queued\r\n")
+        writer.write(self.get_reply("CONTENT"))
 
     async def handle_connection(self, reader, writer):
         with suppress(OSError):

@@ -99,3 +99,16 @@ async def test_address_that_server_cannot_receive_is_rejected(resources, recipie
 def test_invalid_url_stops_start_with_setting_name(settings):
     with pytest.raises(SystemExit, match="SMTP_URL"):
         create_mailer(settings, "https://example.com")
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_error"),
+    [("554 refused", MailRejectedError), ("451 later", MailUnavailableError)],
+)
+async def test_reply_to_content_decides_whether_mail_is_retried(
+    smtp_server, resources, reply, expected_error
+):
+    smtp_server.replies["CONTENT"] = reply
+
+    with pytest.raises(expected_error):
+        await resources.mailer.send_mail(build_mail())
