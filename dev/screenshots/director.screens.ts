@@ -43,6 +43,9 @@ test('pros and moderation', async ({ openArtistApp }) => {
   const page = await openArtistApp(DIRECTOR);
   await openTab(page, 'Pros');
   await captureScreen(page, 'director-pros');
+  // Artists that other tests create can push the seeded ones off the first page.
+  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await captureScreen(page, 'director-pros-flagged');
   await pressButton(page, /^Rosa Delgado, /);
   await captureScreen(page, 'director-review-flagged');
   await pressButton(page, 'Suspend');
