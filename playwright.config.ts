@@ -17,6 +17,23 @@ const executablePath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
+// Chromium reads one --disable-features flag, so this list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // Two peers on one machine need each other's real address.
+  'WebRtcHideLocalIpsWithMdns',
+  // Background network traffic.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // A renderer process per browser context, for a toolbar that nobody sees.
+  'InitialWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -54,7 +71,7 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
         '--autoplay-policy=no-user-gesture-required',
-        '--disable-features=WebRtcHideLocalIpsWithMdns',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
       ],
     },
   },
