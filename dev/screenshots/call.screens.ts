@@ -25,15 +25,15 @@ test('call', async ({ openArtistApp, openClientApp }) => {
   await expect(clientPage.getByText('Amara Okafor is calling')).toBeVisible();
   await captureScreen(clientPage, 'client-ringing');
   await pressButton(clientPage, 'Answer');
-  await advanceRoomTime(bookingId, 30);
   await expectRemoteFrames(page, clientPage);
+  await advanceRoomTime(bookingId, 30);
   await captureScreen(page, 'call');
   await captureScreen(clientPage, 'client-call');
 
   await pressButton(page, 'Turn pointer on');
-  await page.mouse.move(265, 545);
+  await page.mouse.move(250, 475);
   await page.mouse.down();
-  await page.mouse.move(305, 505, { steps: 6 });
+  await page.mouse.move(290, 440, { steps: 6 });
   await page.mouse.up();
   await Promise.all([
     captureScreen(page, 'call-pointer'),
@@ -125,6 +125,6 @@ test('call problems', async ({ openArtistApp }) => {
 test('camera test', async ({ openArtistApp }) => {
   const page = await openArtistApp((await createDueBooking()).artist);
   await openTab(page, 'Profile');
-  await pressButton(page, /camera/i);
+  await pressButton(page, /^Camera test/);
   await captureScreen(page, 'camera-test');
 });

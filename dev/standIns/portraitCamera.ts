@@ -4,7 +4,8 @@ import { looks } from '../../src/assets/looks';
 
 const FRAME_SIZE = { width: 480, height: 854 };
 const FRAME_INTERVAL_MS = 125;
-const PORTRAIT_WIDTH = 560;
+const PORTRAIT_WIDTH = 490;
+const PORTRAIT_TOP = 70;
 const SWAY_AMPLITUDE = 3;
 
 async function loadPortrait(source: number): Promise<HTMLImageElement> {
@@ -14,14 +15,26 @@ async function loadPortrait(source: number): Promise<HTMLImageElement> {
   return image;
 }
 
-/** Stretches the portrait's first row to fill a phone-shaped frame. */
+/** Stretches the portrait's first and last rows to fill a phone-shaped frame. */
 function drawFrame(context: CanvasRenderingContext2D, image: HTMLImageElement): void {
   const height = (PORTRAIT_WIDTH * image.height) / image.width;
   const left =
     (FRAME_SIZE.width - PORTRAIT_WIDTH) / 2 + Math.sin(Date.now() / 900) * SWAY_AMPLITUDE;
-  const top = FRAME_SIZE.height - height;
-  context.drawImage(image, 0, 0, image.width, 1, left, 0, PORTRAIT_WIDTH, top + 1);
-  context.drawImage(image, left, top, PORTRAIT_WIDTH, height);
+  const halfHeight = FRAME_SIZE.height / 2;
+  [0, image.height - 1].forEach((row, index) =>
+    context.drawImage(
+      image,
+      0,
+      row,
+      image.width,
+      1,
+      left,
+      index * halfHeight,
+      PORTRAIT_WIDTH,
+      halfHeight,
+    ),
+  );
+  context.drawImage(image, left, PORTRAIT_TOP, PORTRAIT_WIDTH, height);
 }
 
 /** Stands in for a camera and a silent microphone. Each app and facing mode has its own face. */

@@ -128,7 +128,7 @@ test('a client who does not join within 15 minutes is a no-show', async ({ openA
   const { artist, bookingId } = await createDueBooking();
   const page = await openArtistApp(artist);
   await joinAsArtist(page);
-  await expect(page.getByText(/becomes a no-show in 1\d:\d\d/)).toBeVisible();
+  await expect(page.getByText(/No-show in 1\d:\d\d/)).toBeVisible();
 
   await advanceRoomTime(bookingId, 14);
 

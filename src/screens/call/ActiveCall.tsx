@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { CallBanner } from './CallBanner';
 import { CallControl, CallControls } from './CallControls';
 import { CallHeader } from './CallHeader';
 import { CallLayout } from './CallLayout';
@@ -84,7 +85,13 @@ export function ActiveCall({
             noShowAt={booking.noShowAt}
           />
         }
-        header={<CallHeader state={state} peerName={peerName} booking={booking} />}
+        header={
+          <CallHeader state={state} peerName={peerName} booking={booking}>
+            {mode === 'drawing' && hasVideo && !areNotesOpen && (
+              <CallBanner icon="draw" message="Draw to show where it goes" />
+            )}
+          </CallHeader>
+        }
         controls={controls}
       >
         {hasVideo && (

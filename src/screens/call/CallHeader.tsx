@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CallBanner } from './CallBanner';
@@ -30,9 +30,11 @@ interface CallHeaderProps {
   state: CallState;
   peerName: string;
   booking: CallTimes;
+  /** Further CallBanners. */
+  children?: ReactNode;
 }
 
-export function CallHeader({ state, peerName, booking }: CallHeaderProps): ReactElement {
+export function CallHeader({ state, peerName, booking, children }: CallHeaderProps): ReactElement {
   const isConnected = state.connectionState === 'connected';
   const { icon, color, label } = isConnected ? QUALITY_INDICATORS[state.quality] : NO_CONNECTION;
   return (
@@ -61,6 +63,7 @@ export function CallHeader({ state, peerName, booking }: CallHeaderProps): React
       {isConnected && state.peer?.isMuted && (
         <CallBanner icon="microphone-off" message={`${peerName} is muted`} />
       )}
+      {children}
     </Column>
   );
 }

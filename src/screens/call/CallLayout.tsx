@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   compactStage: { height: '47%' },
   placeholder: { flex: 1 },
   // Clears the inset and the controls.
-  raisedPlaceholder: { paddingBottom: 270 },
+  raisedPlaceholder: { paddingBottom: 240 },
   headerFade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   overlay: { flex: 1, gap: 16, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   content: { flex: 1, pointerEvents: 'box-none' },

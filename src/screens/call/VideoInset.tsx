@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -10,7 +10,8 @@ import { colors } from '../../config/colors';
 import { radii, sizes } from '../../config/layout';
 import { clampValue } from '../../utils/videoGeometry';
 
-const INSET_SIZE = { width: 104, height: 148 };
+const WIDTH_RATIO = 0.265;
+const ASPECT_RATIO = 0.7;
 // The video tools occupy the bottom left corner.
 const TOOL_CLEARANCE = sizes.touchTarget + 12;
 const TAP_TOLERANCE = 6;
@@ -23,11 +24,13 @@ interface VideoInsetProps {
 /** The small video. It can be dragged within its parent, and settles at the nearer side. */
 export function VideoInset({ source, onSwap }: VideoInsetProps): ReactElement {
   const [area, onLayout] = useViewSize();
+  const width = useWindowDimensions().width * WIDTH_RATIO;
+  const height = width / ASPECT_RATIO;
   // Distances from the bottom right corner.
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const maxX = Math.max(0, area.width - INSET_SIZE.width);
-  const maxY = Math.max(0, area.height - INSET_SIZE.height);
+  const maxX = Math.max(0, area.width - width);
+  const maxY = Math.max(0, area.height - height);
 
   const drag = Gesture.Pan()
     .onChange(({ changeX, changeY }) => {
@@ -56,7 +59,7 @@ export function VideoInset({ source, onSwap }: VideoInsetProps): ReactElement {
           aria-label="Swap views"
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onSwap}
-          style={[styles.inset, positionStyle]}
+          style={[styles.inset, { width, height }, positionStyle]}
         >
           <VideoTile source={source} isInset />
         </Animated.View>
@@ -68,7 +71,6 @@ export function VideoInset({ source, onSwap }: VideoInsetProps): ReactElement {
 const styles = StyleSheet.create({
   area: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   inset: {
-    ...INSET_SIZE,
     position: 'absolute',
     right: 0,
     bottom: 0,

@@ -14,6 +14,7 @@ import type { CallService } from '../../types/services/call';
 import {
   clampZoom,
   getVideoSize,
+  NO_ZOOM,
   type Point,
   scaleZoom,
   type Size,
@@ -48,6 +49,7 @@ export function VideoStage({
   const [frameSize, setFrameSize] = useState(PORTRAIT_FRAME);
   const strokeId = useSharedValue(0);
   const videoSize = getVideoSize(frameSize, viewport, fit);
+  const isCovered = source.placeholder !== undefined;
 
   function getVisibleZoom(): Zoom {
     'worklet';
@@ -72,8 +74,7 @@ export function VideoStage({
       zoom.set({ scale, x: x + changeX, y: y + changeY });
     });
   const draw = Gesture.Pan()
-    .withTestId('draw')
-    .enabled(isDrawing)
+    .enabled(isDrawing && !isCovered)
     .maxPointers(1)
     .minDistance(0)
     .runOnJS(true)
@@ -84,7 +85,7 @@ export function VideoStage({
     .onUpdate(drawPoint);
 
   const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = clampZoom(zoom.get(), videoSize, viewport);
+    const { scale, x, y } = isCovered ? NO_ZOOM : clampZoom(zoom.get(), videoSize, viewport);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 

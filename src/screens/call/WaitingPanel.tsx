@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { InitialAvatar } from '../../components/InitialAvatar';
 import { Column } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
 import { GUTTER } from '../../config/layout';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { CallState } from '../../types/services/call';
@@ -19,7 +20,6 @@ interface WaitingPanelProps {
 function describeWait(
   { connectionState, peer }: CallState,
   peerName: string,
-  noShowTimer: string,
 ): { title: string; message: string } {
   if (connectionState !== 'waiting') {
     const title = connectionState === 'connecting' ? 'Connecting…' : 'Video paused';
@@ -28,7 +28,7 @@ function describeWait(
   if (!peer) {
     return {
       title: `Waiting for ${peerName}`,
-      message: `This session becomes a no-show in ${noShowTimer}.`,
+      message: 'The video starts as soon as they join.',
     };
   }
   return {
@@ -45,7 +45,7 @@ export function WaitingPanel({
   noShowAt,
 }: WaitingPanelProps): ReactElement {
   const noShowTimer = useCurrentTime(now => formatTimer(Date.parse(noShowAt) - now));
-  const { title, message } = describeWait(state, peerName, noShowTimer);
+  const { title, message } = describeWait(state, peerName);
   return (
     <Column gap={8} style={styles.panel}>
       <InitialAvatar id={peerId} name={peerName} size={88} />
@@ -55,11 +55,14 @@ export function WaitingPanel({
       <AppText variant="secondary" isCentered style={styles.message}>
         {message}
       </AppText>
+      {state.connectionState === 'waiting' && !state.peer && (
+        <Tag icon="timer-sand" tone="warning" label={`No-show in ${noShowTimer}`} />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: GUTTER },
-  message: { maxWidth: 260, fontVariant: ['tabular-nums'] },
+  message: { maxWidth: 260 },
 });

@@ -14,7 +14,7 @@ import { SECOND_MS } from '../../utils/duration';
 import { createIdempotencyKey } from '../../utils/idempotencyKey';
 import { CLOSE_UNAUTHORIZED, connectSocket } from '../realtime/reconnectingSocket';
 
-const HEARTBEAT_INTERVAL_MS = 4 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 3 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 1.5 * SECOND_MS;
 const CLOSE_REPLACED = 4409;
 const CLOSE_ROOM_CLOSED = 4410;

@@ -1,0 +1,186 @@
+import { buildRoomEvent, ROOM_ACCESS } from '../../fakes/server/calls';
+import { connectCall, flushPromises, joinCall } from '../../helpers/callService';
+
+const CANDIDATE = { kind: 'candidate', candidate: 'candidate:1', sdpMid: '0' } as const;
+
+test('the artist waits, and offers through the relay when the client arrives', async () => {
+  const { call, receiveEvent, getSentSignals, getPeerConnection } = await joinCall();
+  const states: string[] = [];
+  call.onConnectionState(state => states.push(state));
+
+  await receiveEvent({ type: 'room', peer: null });
+  await receiveEvent(buildRoomEvent());
+  getPeerConnection().connectMedia();
+
+  expect(states).toEqual(['waiting', 'connecting', 'connected']);
+  expect(getSentSignals()).toMatchObject([{ kind: 'offer', offerIndex: 0 }]);
+  expect(getPeerConnection().configuration).toMatchObject({
+    iceTransportPolicy: 'relay',
+    iceServers: ROOM_ACCESS.iceServers,
+  });
+});
+
+test('the client answers, and adds a candidate only after the offer is applied', async () => {
+  const { receiveEvent, getSocket, getSentSignals, getPeerConnection } = await joinCall('client');
+  await receiveEvent(buildRoomEvent());
+  const offer = { kind: 'offer', peerConnectionId: 'link', offerIndex: 3, sdp: 'sdp' };
+
+  getSocket().receiveMessage({ type: 'signal', signal: offer });
+  await receiveEvent({ type: 'signal', signal: { ...CANDIDATE, peerConnectionId: 'link' } });
+
+  const { addIceCandidate, setLocalDescription } = getPeerConnection();
+  expect(getSentSignals()).toEqual([{ ...offer, kind: 'answer', sdp: 'answer-sdp' }]);
+  expect(addIceCandidate.mock.invocationCallOrder[0]).toBeGreaterThan(
+    setLocalDescription.mock.invocationCallOrder[0]!,
+  );
+});
+
+test('signals for an earlier offer or another peer connection are ignored', async () => {
+  const { receiveEvent, getSentSignals, getPeerConnection } = await connectCall();
+  const answer = { ...getSentSignals()[0], kind: 'answer', offerIndex: 7 };
+
+  await receiveEvent({ type: 'signal', signal: answer });
+  await receiveEvent({ type: 'signal', signal: { ...CANDIDATE, peerConnectionId: 'other' } });
+
+  expect(getPeerConnection().setRemoteDescription).not.toHaveBeenCalled();
+  expect(getPeerConnection().addIceCandidate).not.toHaveBeenCalled();
+});
+
+test('a connected call prefers resolution over frame rate', async () => {
+  const { getPeerConnection } = await connectCall();
+
+  expect(getPeerConnection().senders[1].setParameters).toHaveBeenCalledWith({
+    degradationPreference: 'maintain-resolution',
+  });
+});
+
+test('a lost socket rejoins with its state and keeps the media', async () => {
+  const { call, getSocket, receiveEvent, peerConnections, getSentSignals } = await connectCall();
+  const { instanceId } = getSocket().sentMessages[0];
+  getSocket().dropConnection();
+  expect(call.getState().connectionState).toBe('reconnecting');
+  call.setMuted(true);
+
+  await jest.advanceTimersByTimeAsync(250);
+  getSocket().acceptConnection();
+  await receiveEvent(buildRoomEvent());
+
+  expect(getSocket().sentMessages[0]).toMatchObject({
+    instanceId,
+    status: { isMuted: true, isMediaConnected: true },
+  });
+  expect(call.getState().connectionState).toBe('connected');
+  expect([peerConnections.length, getSentSignals()]).toEqual([1, []]);
+});
+
+test('a lost media path restarts ICE until it is back', async () => {
+  const { call, getPeerConnection, receiveEvent } = await connectCall();
+
+  getPeerConnection().changeState('disconnected');
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(call.getState().connectionState).toBe('reconnecting');
+  getPeerConnection().changeState('connected');
+  await receiveEvent({ type: 'pong' });
+  await jest.advanceTimersByTimeAsync(3000);
+
+  const restartFlags = getPeerConnection().createOffer.mock.calls.map(
+    ([{ iceRestart }]) => iceRestart,
+  );
+  expect(restartFlags).toEqual([false, true, true]);
+});
+
+test('a failed peer connection is replaced', async () => {
+  const { getPeerConnection, peerConnections } = await connectCall();
+
+  getPeerConnection().changeState('failed');
+  await flushPromises();
+
+  expect(peerConnections.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+test("the client's restarted app gets a new peer connection at once", async () => {
+  const { receiveEvent, peerConnections } = await connectCall();
+
+  await receiveEvent(buildRoomEvent({ connectionId: 'connection-2', instanceId: 'instance-2' }));
+
+  expect(peerConnections.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+test("the client's lost socket does not interrupt connected media", async () => {
+  const { call, receiveEvent } = await connectCall();
+
+  await receiveEvent(buildRoomEvent({ presence: 'disconnected' }));
+
+  expect(call.getState().connectionState).toBe('connected');
+});
+
+test.each([
+  [4409, 'replaced'],
+  [4410, 'roomClosed'],
+  [4401, 'roomClosed'],
+  [undefined, 'left'],
+])('close code %s releases everything, with the reason %s', async (code, closeReason) => {
+  const fixture = await connectCall();
+  const { call, getSocket, getPeerConnection } = fixture;
+
+  if (code) {
+    getSocket().dropConnection(code);
+  }
+  call.leave();
+  getPeerConnection().changeState('closed');
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(call.getState()).toMatchObject({ connectionState: 'closed', closeReason });
+  expect([fixture.streams[0]!.isReleased, getPeerConnection().isClosed]).toEqual([true, true]);
+  expect(fixture.stopAudioSession).toHaveBeenCalledTimes(1);
+  expect(fixture.platform.sockets.map(({ readyState }) => readyState)).toEqual([3]);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a token that was never accepted is a refusal', async () => {
+  const { call, getSocket } = await joinCall();
+
+  getSocket().dropConnection(4401);
+
+  expect(call.getState().closeReason).toBe('refused');
+});
+
+test.each([
+  [0, 0.05, 'good'],
+  [5, 0.05, 'fair'],
+  [0, 0.9, 'poor'],
+  [20, 0.05, 'poor'],
+])('%i%% loss at a round trip of %d s is %s', async (packetsLost, roundTrip, expectedQuality) => {
+  const { call, getPeerConnection } = await connectCall();
+  getPeerConnection().getStats.mockResolvedValue(
+    new Map<string, object>([
+      ['pair', { type: 'candidate-pair', currentRoundTripTime: roundTrip }],
+      ['transport', { type: 'transport', selectedCandidatePairId: 'pair' }],
+      ['video', { type: 'inbound-rtp', packetsLost, packetsReceived: 100 - packetsLost }],
+    ]),
+  );
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(call.getState().quality).toBe(expectedQuality);
+});
+
+test('only valid points on the data channel are reported', async () => {
+  const { call, getPeerConnection } = await connectCall();
+  const listener = jest.fn();
+  call.onAnnotation(listener);
+  const point = { strokeId: 1, x: 0.25, y: 1 };
+  const messages = [
+    { type: 'point', ...point },
+    { type: 'point', ...point, x: 1.5 },
+    { type: 'point', ...point, y: '0.5' },
+    { type: 'future', ...point },
+    null,
+  ];
+
+  for (const data of [...messages.map(value => JSON.stringify(value)), '{', new ArrayBuffer(4)]) {
+    getPeerConnection().channel.onmessage({ data });
+  }
+
+  expect(listener.mock.calls).toEqual([[point]]);
+});
