@@ -35,7 +35,7 @@ interface ClientCallProps {
 /** Joins as soon as the camera has started. */
 export function ClientCall({ booking, onClose }: ClientCallProps): ReactElement {
   const { call, state } = useCall('client', booking.id);
-  const { mutate: joinCall, error } = useJoinCall(call, booking.id);
+  const { mutate: joinCall, error } = useJoinCall(call, booking.id, true);
   const canJoin = state.localStream !== null && state.connectionState === 'idle';
   useEffect(() => {
     if (canJoin) {

@@ -93,10 +93,10 @@ test('call problems', async ({ openArtistApp }) => {
   const deniedPage = await openArtistApp(artist, {
     storage: { [DENIED_PERMISSIONS_KEY]: 'camera,microphone' },
   });
+  await failRequests(deniedPage, `/bookings/${bookingId}/room`);
   await openPrejoin(deniedPage);
   await captureScreen(deniedPage, 'call-denied');
   await pressButton(deniedPage, 'Open Settings');
-  await failRequests(deniedPage, `/bookings/${bookingId}/room`);
   await pressButton(deniedPage, 'Join call');
   await pressButton(deniedPage, 'Turn camera off');
   await captureScreen(deniedPage, 'call-prejoin-error');

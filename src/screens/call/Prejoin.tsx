@@ -29,7 +29,7 @@ export function Prejoin({
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
   const isRoomOpen = useCurrentTime(now => getRoomState(booking, now) === 'open');
-  const joinCall = useJoinCall(call, booking.id);
+  const joinCall = useJoinCall(call, booking.id, isRoomOpen);
 
   const header = (
     <NavigationHeader title={booking.clientFirstName}>

@@ -62,8 +62,10 @@ export function createPeerLink(
       offerIndex = signal.offerIndex;
       await connection.setRemoteDescription({ type: 'offer', sdp: signal.sdp });
       await publishDescription('answer', await connection.createAnswer());
+      await preferResolution();
     } else if (signal.offerIndex === offerIndex) {
       await connection.setRemoteDescription({ type: 'answer', sdp: signal.sdp });
+      await preferResolution();
     }
   }
 
@@ -90,9 +92,6 @@ export function createPeerLink(
     }
   };
   connection.onconnectionstatechange = () => {
-    if (connection.connectionState === 'connected') {
-      enqueueOperation(preferResolution);
-    }
     if (!isClosed) {
       events.onStateChange();
     }

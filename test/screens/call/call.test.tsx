@@ -5,6 +5,8 @@ import type { RoomSocketEvent } from '../../../src/generated';
 import type { FakePlatform } from '../../fakes/platform';
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { buildRoomEvent, callState } from '../../fakes/server/calls';
+import { buildError, defineRoute } from '../../fakes/server/routing';
+import { server } from '../../fakes/server/server';
 import {
   createSignedInPlatform,
   emitServerEvent,
@@ -64,10 +66,14 @@ test('a denied microphone offers Settings and disables Join', async () => {
 
 test("a refused room shows the server's reason in the lobby", async () => {
   const booking = addBooking({ startsInMinutes: 0 });
+  server.use(
+    defineRoute('post', `/bookings/${booking.id}/room`, () =>
+      buildError(409, 'room_closed', "This session's room has closed."),
+    ),
+  );
   renderApp();
   await openPrejoin();
   await screen.findByLabelText('Your video');
-  booking.status = 'cancelled_client';
 
   await pressButton('Join call');
 

@@ -46,8 +46,10 @@ test('signals for an earlier offer or another peer connection are ignored', asyn
   expect(getPeerConnection().addIceCandidate).not.toHaveBeenCalled();
 });
 
-test('a connected call prefers resolution over frame rate', async () => {
-  const { getPeerConnection } = await connectCall();
+test('a negotiated call prefers resolution over frame rate', async () => {
+  const { getPeerConnection, getSentSignals, receiveEvent } = await connectCall();
+
+  await receiveEvent({ type: 'signal', signal: { ...getSentSignals()[0], kind: 'answer' } });
 
   expect(getPeerConnection().senders[1].setParameters).toHaveBeenCalledWith({
     degradationPreference: 'maintain-resolution',
