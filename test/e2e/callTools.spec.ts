@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getVideo, startCall } from './helpers/call';
+import { getVideo, recordSignals, startCall } from './helpers/call';
 import { expect, pressButton, test } from './helpers/fixtures';
 
 test.describe.configure({ timeout: 180_000 });
@@ -60,6 +60,23 @@ test('a stroke lands on the same point of the frame under zoom and mirroring, th
   }).toPass({ timeout: 30_000 });
 
   await expect(clientPage.getByLabel('Pointer stroke')).toHaveCount(0);
+});
+
+test('neither party negotiates rotation metadata, so frames arrive upright', async ({
+  openArtistApp,
+  openClientApp,
+}) => {
+  const signals: { sdp?: string }[] = [];
+
+  await startCall(
+    { openArtistApp, openClientApp },
+    { prepare: async page => recordSignals(page, signals) },
+    {},
+  );
+
+  const descriptions = signals.map(({ sdp }) => sdp).join();
+  expect(descriptions).toContain('a=extmap:');
+  expect(descriptions).not.toContain('video-orientation');
 });
 
 test('the video fits on request, and the inset swaps and moves', async ({

@@ -34,7 +34,7 @@ export function CallLayout(props: CallLayoutProps): ReactElement {
             style={[
               styles.placeholder,
               { paddingTop: topInset + HEADER_HEIGHT },
-              !isCompact && styles.raisedPlaceholder,
+              isCompact ? styles.compactPlaceholder : styles.raisedPlaceholder,
             ]}
           >
             {placeholder}
@@ -43,7 +43,7 @@ export function CallLayout(props: CallLayoutProps): ReactElement {
       </View>
       <LinearGradient
         colors={callColors.headerFade}
-        style={[styles.headerFade, { height: topInset + 2.5 * HEADER_HEIGHT }]}
+        style={[styles.headerFade, { height: topInset + 2 * HEADER_HEIGHT }]}
       />
       <View style={[styles.overlay, { paddingTop: topInset + 8, paddingBottom: bottomInset }]}>
         {header}
@@ -61,9 +61,10 @@ export function CallLayout(props: CallLayoutProps): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
   stage: { position: 'absolute', top: 0, left: 0, right: 0, height: '100%' },
-  // Extends behind the rounded corners of the notes sheet.
-  compactStage: { height: '47%' },
+  // Extends behind the notes sheet, which centers a face between it and the header.
+  compactStage: { height: '56%' },
   placeholder: { flex: 1 },
+  compactPlaceholder: { paddingBottom: 96 },
   // Clears the inset and the controls.
   raisedPlaceholder: { paddingBottom: 240 },
   headerFade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

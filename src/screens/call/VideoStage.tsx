@@ -1,11 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { StrokeOverlay } from './StrokeOverlay';
 import { useViewSize } from './useViewSize';
@@ -47,7 +43,6 @@ export function VideoStage({
 }: VideoStageProps): ReactElement {
   const [viewport, onLayout] = useViewSize();
   const [frameSize, setFrameSize] = useState(PORTRAIT_FRAME);
-  const strokeId = useSharedValue(0);
   const videoSize = getVideoSize(frameSize, viewport, fit);
   const isCovered = source.placeholder !== undefined;
 
@@ -59,7 +54,7 @@ export function VideoStage({
   function drawPoint(touch: Point): void {
     const point = toFramePoint(touch, getVisibleZoom(), videoSize, viewport);
     if (point) {
-      call.sendAnnotation({ strokeId: strokeId.get(), ...point });
+      call.sendAnnotation(point);
     }
   }
 
@@ -79,7 +74,7 @@ export function VideoStage({
     .minDistance(0)
     .runOnJS(true)
     .onBegin(touch => {
-      strokeId.set(id => id + 1);
+      call.startStroke();
       drawPoint(touch);
     })
     .onUpdate(drawPoint);

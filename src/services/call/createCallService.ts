@@ -20,6 +20,7 @@ export function createCallService(
   const store = createCallStore();
   const localMedia = createLocalMedia(devices, dependencies.permissions, store);
   const annotations = createEmitter<AnnotationPoint>();
+  let strokeId = 0;
   let room: RoomConnection | undefined;
   let stopAudioSession: Unsubscribe | undefined;
 
@@ -73,9 +74,12 @@ export function createCallService(
     setMuted: isMuted => store.update({ isMuted }),
     setCameraOff: isCameraOff => store.update({ isCameraOff }),
     switchCamera: localMedia.switchCamera,
-    sendAnnotation(point) {
-      room?.sendAnnotation(point);
-      annotations.emit(point);
+    startStroke() {
+      strokeId += 1;
+    },
+    sendAnnotation({ x, y }) {
+      room?.sendAnnotation({ strokeId, x, y });
+      annotations.emit({ strokeId, x, y });
     },
     onAnnotation: annotations.subscribe,
   };

@@ -5,6 +5,10 @@ import type { AnnotationPoint, ConnectionQuality } from '../../types/services/ca
 
 export type Signal = SignalMessage['signal'];
 
+// Without this extension the sender rotates the pixels. With it, react-native-webrtc on Android
+// reports the size of the unrotated frame, and an upright phone's video would count as landscape.
+const VIDEO_ORIENTATION_LINE = /^a=extmap:\S+ urn:3gpp:video-orientation\r\n/gm;
+
 export interface PeerLinkEvents {
   onSignal(signal: Signal): void;
   onRemoteStream(stream: MediaStream): void;
@@ -50,7 +54,8 @@ export function createPeerLink(
     { sdp = '' }: RTCSessionDescriptionInit,
   ): Promise<void> {
     if (!isClosed) {
-      events.onSignal({ kind, peerConnectionId: id, offerIndex, sdp });
+      const sentSdp = sdp.replace(VIDEO_ORIENTATION_LINE, '');
+      events.onSignal({ kind, peerConnectionId: id, offerIndex, sdp: sentSdp });
       await connection.setLocalDescription({ type: kind, sdp });
     }
   }

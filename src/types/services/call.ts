@@ -57,7 +57,9 @@ export interface CallService {
   setCameraOff(isCameraOff: boolean): void;
   /** Rejects when the other camera cannot start. */
   switchCamera(): Promise<void>;
-  sendAnnotation(point: AnnotationPoint): void;
+  startStroke(): void;
+  /** Appends `point`, in the frame's 0 to 1 range, to the last stroke started. */
+  sendAnnotation(point: Point): void;
   /** Reports sent and received points. */
   onAnnotation(listener: (point: AnnotationPoint) => void): Unsubscribe;
 }
