@@ -1,4 +1,4 @@
-from app.artists.rules import ensure_approved
+from app.artists.rules import ensure_not_suspended
 from app.core.errors import ConflictError
 from app.models.artist import ArtistStatus
 
@@ -11,8 +11,7 @@ def ensure_editable(status: ArtistStatus) -> None:
         raise ConflictError(
             "portfolio_locked", "Your portfolio can't change while your application is in review."
         )
-    if status not in (ArtistStatus.DRAFT, ArtistStatus.REJECTED):
-        ensure_approved(status)
+    ensure_not_suspended(status)
 
 
 def ensure_can_add_image(image_count: int) -> None:

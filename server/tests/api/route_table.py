@@ -70,9 +70,9 @@ def build_profile_routes(scenario):
     image_path = {"storage_path": image_url.path.removeprefix("/images/")}
     return {
         "get_me": Route(rules.ARTIST_OR_DIRECTOR),
-        "update_profile": Route(rules.ANY_ARTIST, body=profile),
+        "update_profile": Route(rules.UNSUSPENDED_ARTIST, body=profile),
         "update_preferences": Route(rules.ARTIST_OR_DIRECTOR, body=preferences),
-        "upload_avatar": Route(rules.ANY_ARTIST, files=IMAGE_FILES),
+        "upload_avatar": Route(rules.UNSUSPENDED_ARTIST, files=IMAGE_FILES),
         "remove_avatar": Route(rules.ANY_ARTIST),
         "get_portfolio": Route(rules.ANY_ARTIST),
         "add_portfolio_image": Route(rules.UNSUSPENDED_ARTIST, files=IMAGE_FILES),
