@@ -36,11 +36,10 @@ async def end_call(session: AsyncSession, booking_id: UUID, artist_id: UUID, now
         await change_booking_status(session, booking, BookingStatus.COMPLETED, now)
 
 
-async def settle_booking(session: AsyncSession, booking_id: UUID, now: datetime) -> None:
+async def settle_booking(session: AsyncSession, booking: Booking, now: datetime) -> None:
     """Store the outcome when the room has closed. Does nothing for a settled booking."""
-    booking = await session.get_one(Booking, booking_id)
     await lock_booking(session, booking)
-    connections = await list_connections(session, booking_id)
+    connections = await list_connections(session, booking.id)
     is_closed = rules.is_room_closed(booking, connections, now)
     if booking.status not in UNSETTLED_STATUSES or not is_closed:
         return

@@ -122,7 +122,7 @@ class RoomSocket:
 
         if rules.is_room_closed(booking, connections, now):
             async with self.resources.open_transaction() as session:
-                await settle_booking(session, booking_id, now)
+                await settle_booking(session, await session.get_one(Booking, booking_id), now)
             raise WebSocketException(protocol.CLOSE_ROOM_CLOSED)
         latest = rules.find_latest_connection(connections, self.connection.party)
         if latest and latest.id != self.connection.id:
