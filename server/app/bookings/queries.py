@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -30,7 +30,11 @@ from app.bookings.statements import (
 )
 from app.core.database import Row, fetch_row, fetch_rows
 from app.core.errors import NotFoundError
-from app.core.pagination import INSTANT_SORT_KEY, build_page, decode_cursor
+from app.core.pagination import (
+    build_page,
+    build_page_parameters,
+    is_after_cursor,
+)
 from app.models.booking import Booking, BookingStatus
 
 SORT_COLUMNS = {
@@ -70,11 +74,7 @@ def build_list_statement(
     columns = [getattr(Booking, name) for name in SORT_COLUMNS[sort]]
     is_descending = sort is BookingSort.START_DESCENDING
     if "cursor_id" in parameter_names:
-        sort_key = tuple_(*columns)
-        cursor_key = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
-        statement = statement.where(
-            sort_key < cursor_key if is_descending else sort_key > cursor_key
-        )
+        statement = statement.where(is_after_cursor(*columns, is_descending=is_descending))
     return statement.order_by(*(column.desc() if is_descending else column for column in columns))
 
 
@@ -85,14 +85,11 @@ async def fetch_page_rows(
     query: BookingQuery,
     now: datetime,
 ) -> list[Row]:
-    parameters: dict[str, object] = {"user_id": user_id, "now": now, "row_limit": query.limit + 1}
+    parameters = {"user_id": user_id, "now": now, **build_page_parameters(query)}
     if query.range_start:
         parameters["range_start"] = query.range_start
     if query.range_end:
         parameters["range_end"] = query.range_end
-    if query.cursor:
-        cursor_time, cursor_id = decode_cursor(query.cursor, INSTANT_SORT_KEY)
-        parameters |= {"cursor_time": cursor_time, "cursor_id": cursor_id}
     statement = build_list_statement(
         base_statement, frozenset(query.status), query.sort, frozenset(parameters)
     )

@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,12 +11,16 @@ from app.clients.schemas import ClientDetail, ClientHistoryPage
 from app.clients.statements import SELECT_CLIENT, SELECT_HISTORY, SELECT_NEXT_SESSION, SELECT_TOTALS
 from app.core.database import fetch_row, fetch_rows
 from app.core.errors import NotFoundError
-from app.core.pagination import INSTANT_SORT_KEY, PageQuery, build_page, decode_cursor
+from app.core.pagination import (
+    PageQuery,
+    build_page,
+    build_page_parameters,
+    is_after_cursor,
+)
 from app.models.booking import Booking
 
 SELECT_HISTORY_AFTER_CURSOR = SELECT_HISTORY.where(
-    tuple_(col(Booking.start_at), col(Booking.id))
-    < tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    is_after_cursor(col(Booking.start_at), col(Booking.id), is_descending=True)
 )
 
 
@@ -41,12 +44,8 @@ async def list_client_history(
         "artist_id": artist_id,
         "client_id": client_id,
         "now": now,
-        "row_limit": query.limit + 1,
+        **build_page_parameters(query),
     }
-    statement = SELECT_HISTORY
-    if query.cursor:
-        cursor_time, cursor_id = decode_cursor(query.cursor, INSTANT_SORT_KEY)
-        parameters |= {"cursor_time": cursor_time, "cursor_id": cursor_id}
-        statement = SELECT_HISTORY_AFTER_CURSOR
+    statement = SELECT_HISTORY_AFTER_CURSOR if query.cursor else SELECT_HISTORY
     rows = await fetch_rows(session, statement, parameters)
     return build_page(ClientHistoryPage, rows, query.limit, ("start_at", "id"))

@@ -2,11 +2,12 @@
 
 import base64
 from collections.abc import Sequence
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import ColumnElement, bindparam, tuple_
 
 from app.core.database import Row
 from app.core.errors import InvalidInputError
@@ -41,6 +42,22 @@ def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKey]) -> SortKey:
         return sort_key_type.validate_json(base64.urlsafe_b64decode(cursor))
     except ValueError:
         raise InvalidInputError("cursor", "This list is out of date. Refresh it.") from None
+
+
+def is_after_cursor(*sort_columns: Any, is_descending: bool) -> ColumnElement[bool]:
+    """`sort_columns` are an instant and an id. Takes the parameters of build_page_parameters."""
+    sort_key = tuple_(*sort_columns)
+    cursor_key = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    return sort_key < cursor_key if is_descending else sort_key > cursor_key
+
+
+def build_page_parameters(query: PageQuery) -> dict[str, object]:
+    """Return `row_limit`, and with a cursor also `cursor_time` and `cursor_id`."""
+    parameters: dict[str, object] = {"row_limit": query.limit + 1}
+    if query.cursor:
+        cursor_time, cursor_id = decode_cursor(query.cursor, INSTANT_SORT_KEY)
+        parameters |= {"cursor_time": cursor_time, "cursor_id": cursor_id}
+    return parameters
 
 
 def build_page(

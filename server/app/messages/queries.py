@@ -4,13 +4,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, case, not_, or_, select, tuple_
+from sqlalchemy import Select, and_, bindparam, case, not_, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import fetch_row, fetch_rows
 from app.core.errors import NotFoundError
-from app.core.pagination import INSTANT_SORT_KEY, PageQuery, build_page, decode_cursor
+from app.core.pagination import (
+    PageQuery,
+    build_page,
+    build_page_parameters,
+    is_after_cursor,
+)
 from app.messages.rules import get_writable_until
 from app.messages.schemas import ChatMessagePage
 from app.models.artist import Artist, ArtistStatus
@@ -69,8 +74,7 @@ SELECT_NEWEST_MESSAGES: Select[Any] = (
     .limit(bindparam("row_limit"))
 )
 SELECT_OLDER_MESSAGES = SELECT_NEWEST_MESSAGES.where(
-    tuple_(col(Message.sent_at), col(Message.id))
-    < tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    is_after_cursor(col(Message.sent_at), col(Message.id), is_descending=True)
 )
 
 
@@ -91,12 +95,8 @@ async def list_messages(
     session: AsyncSession, booking_id: UUID, user_id: UUID, query: PageQuery, now: datetime
 ) -> ChatMessagePage:
     writable_until = await fetch_writable_until(session, booking_id, user_id, now)
-    statement = SELECT_NEWEST_MESSAGES
-    parameters = {"booking_id": booking_id, "user_id": user_id, "row_limit": query.limit + 1}
-    if query.cursor:
-        cursor_time, cursor_id = decode_cursor(query.cursor, INSTANT_SORT_KEY)
-        statement = SELECT_OLDER_MESSAGES
-        parameters |= {"cursor_time": cursor_time, "cursor_id": cursor_id}
+    statement = SELECT_OLDER_MESSAGES if query.cursor else SELECT_NEWEST_MESSAGES
+    parameters = {"booking_id": booking_id, "user_id": user_id, **build_page_parameters(query)}
     rows = await fetch_rows(session, statement, parameters)
     page = build_page(ChatMessagePage, rows, query.limit, ("sent_at", "id"))
     page.writable_until = writable_until

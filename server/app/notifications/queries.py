@@ -4,17 +4,17 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, or_, select, tuple_
+from sqlalchemy import Select, bindparam, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import fetch_rows
 from app.core.pagination import (
-    INSTANT_SORT_KEY,
     MAX_PAGE_SIZE,
     PageQuery,
     build_page,
-    decode_cursor,
+    build_page_parameters,
+    is_after_cursor,
 )
 from app.models.booking import Booking
 from app.models.notification import Notification, NotificationKind
@@ -35,8 +35,7 @@ SELECT_NEWEST: Select[Any] = (
     .limit(bindparam("row_limit"))
 )
 SELECT_AFTER_CURSOR = SELECT_NEWEST.where(
-    tuple_(col(Notification.created_at), col(Notification.id))
-    < tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    is_after_cursor(col(Notification.created_at), col(Notification.id), is_descending=True)
 )
 SELECT_PENDING = SELECT_NEWEST.outerjoin(Booking, col(Booking.id) == Notification.subject_id).where(
     col(Notification.read_at).is_(None),
@@ -52,12 +51,8 @@ SELECT_PENDING = SELECT_NEWEST.outerjoin(Booking, col(Booking.id) == Notificatio
 async def list_notifications(
     session: AsyncSession, user_id: UUID, query: PageQuery
 ) -> UserNotificationPage:
-    statement = SELECT_NEWEST
-    parameters: dict[str, object] = {"user_id": user_id, "row_limit": query.limit + 1}
-    if query.cursor:
-        statement = SELECT_AFTER_CURSOR
-        cursor_time, cursor_id = decode_cursor(query.cursor, INSTANT_SORT_KEY)
-        parameters |= {"cursor_time": cursor_time, "cursor_id": cursor_id}
+    statement = SELECT_AFTER_CURSOR if query.cursor else SELECT_NEWEST
+    parameters = {"user_id": user_id, **build_page_parameters(query)}
     rows = await fetch_rows(session, statement, parameters)
     return build_page(UserNotificationPage, rows, query.limit, ("created_at", "id"))
 

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, select, tuple_
+from sqlalchemy import Select, bindparam, case, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,7 +12,12 @@ from app.auth.principal import Principal, Role
 from app.bookings.statements import EFFECTIVE_STATUS
 from app.core.database import Row, fetch_row, fetch_rows
 from app.core.errors import NotFoundError
-from app.core.pagination import INSTANT_SORT_KEY, PageQuery, build_page, decode_cursor
+from app.core.pagination import (
+    PageQuery,
+    build_page,
+    build_page_parameters,
+    is_after_cursor,
+)
 from app.images.urls import ImageUrlSigner
 from app.models.account import Account
 from app.models.artist import Artist
@@ -71,16 +76,13 @@ def restrict_to_visible_tickets(statement: Select[Any], user: Principal) -> Sele
     return statement.where(col(SupportTicket.artist_id) == user.id)
 
 
-def select_page(
-    statement: Select[Any], sort_columns: tuple[Any, Any], query: PageQuery, is_descending: bool
+def build_page_statement(
+    statement: Select[Any], sort_columns: tuple[Any, Any], query: PageQuery, *, is_descending: bool
 ) -> Select[Any]:
     if query.cursor:
-        sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, INSTANT_SORT_KEY)
-        statement = statement.where(
-            sort_key < cursor_key if is_descending else sort_key > cursor_key
-        )
+        statement = statement.where(is_after_cursor(*sort_columns, is_descending=is_descending))
     order = (column.desc() if is_descending else column for column in sort_columns)
-    return statement.order_by(*order).limit(query.limit + 1)
+    return statement.order_by(*order).limit(bindparam("row_limit"))
 
 
 async def get_ticket(
@@ -105,8 +107,9 @@ async def list_tickets(
     if status:
         statement = statement.where(col(SupportTicket.status) == status)
     sort_columns = (col(SupportTicket.updated_at), col(SupportTicket.id))
-    statement = select_page(statement, sort_columns, query, status is not TicketStatus.OPEN)
-    rows = await fetch_rows(session, statement, {"now": now})
+    is_descending = status is not TicketStatus.OPEN
+    statement = build_page_statement(statement, sort_columns, query, is_descending=is_descending)
+    rows = await fetch_rows(session, statement, {"now": now, **build_page_parameters(query)})
     rows = [add_ticket_details(row, signer) for row in rows]
     return build_page(TicketPage, rows, query.limit, ("updated_at", "id"))
 
@@ -126,5 +129,6 @@ async def list_replies(
         col(SupportReply.sent_at),
     ).where(col(SupportReply.ticket_id) == ticket_id)
     sort_columns = (col(SupportReply.sent_at), col(SupportReply.id))
-    rows = await fetch_rows(session, select_page(statement, sort_columns, query, True))
+    statement = build_page_statement(statement, sort_columns, query, is_descending=True)
+    rows = await fetch_rows(session, statement, build_page_parameters(query))
     return build_page(TicketReplyPage, rows, query.limit, ("sent_at", "id"))
