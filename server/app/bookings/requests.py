@@ -16,6 +16,7 @@ from app.bookings.schemas import BookingRequest
 from app.bookings.state import change_booking_status, lock_own_booking, queue_booking_change
 from app.clients.records import is_client_blocked
 from app.core.errors import ConflictError, NotFoundError
+from app.core.idempotency import find_by_idempotency_key
 from app.models.artist import Artist
 from app.models.booking import Booking, BookingStatus, Party
 from app.models.client import Client
@@ -37,10 +38,11 @@ async def request_booking(
     artist = await lock_artist(session, request.artist_id)
     # Serializes one client's requests to different artists, which share the idempotency keys.
     await session.get(Client, client_id, with_for_update={"key_share": True})
-    if idempotency_key is not None:
-        statement = select(Booking).filter_by(client_id=client_id, idempotency_key=idempotency_key)
-        if existing_booking := (await session.exec(statement)).first():
-            return existing_booking
+    existing_booking = await find_by_idempotency_key(
+        session, Booking, idempotency_key, client_id=client_id
+    )
+    if existing_booking:
+        return existing_booking
     if not is_listed(artist):
         raise NotFoundError("artist")
     await ensure_slot_is_offered(session, artist, client_id, request.start_at, now)

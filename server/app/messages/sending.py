@@ -8,6 +8,7 @@ from app.bookings.rules import get_other_party, get_party
 from app.bookings.state import lock_own_booking
 from app.contact_safety.detection import find_contact_spans
 from app.core.errors import ConflictError
+from app.core.idempotency import find_by_idempotency_key
 from app.messages.queries import fetch_writable_until
 from app.messages.rules import get_next_sent_at
 from app.messages.unread import count_unread_message, queue_messages_change
@@ -26,12 +27,11 @@ async def send_message(
     spans = find_contact_spans(body)
     # The lock is held until the commit, so the order of `sent_at` is the commit order.
     booking = await lock_own_booking(session, booking_id, sender_id)
-    if idempotency_key is not None:
-        statement = select(Message).filter_by(
-            sender_id=sender_id, booking_id=booking_id, idempotency_key=idempotency_key
-        )
-        if existing_message := (await session.exec(statement)).first():
-            return existing_message
+    existing_message = await find_by_idempotency_key(
+        session, Message, idempotency_key, sender_id=sender_id, booking_id=booking_id
+    )
+    if existing_message:
+        return existing_message
     if await fetch_writable_until(session, booking_id, sender_id, now) is None:
         raise ConflictError("chat_read_only", "This chat is read-only.")
 

@@ -4,12 +4,13 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.adapters.storage import FileStorage
 from app.artists.locks import lock_artist
 from app.core.errors import InvalidInputError
+from app.core.idempotency import find_by_idempotency_key
 from app.images.files import store_image
 from app.images.jobs import ORPHAN_GRACE_PERIOD
 from app.images.processing import ProcessedImage
@@ -34,12 +35,11 @@ async def store_screenshot(
             col(ScreenshotUpload.created_at) <= now - UPLOAD_LIFETIME,
         )
     )
-    if idempotency_key is not None:
-        statement = select(ScreenshotUpload).filter_by(
-            artist_id=artist_id, idempotency_key=idempotency_key
-        )
-        if existing_upload := (await session.exec(statement)).first():
-            return existing_upload
+    existing_upload = await find_by_idempotency_key(
+        session, ScreenshotUpload, idempotency_key, artist_id=artist_id
+    )
+    if existing_upload:
+        return existing_upload
     upload = ScreenshotUpload(
         artist_id=artist_id,
         storage_path=await store_image(storage, image),

@@ -3,13 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.artists.locks import lock_artist
 from app.auth.principal import Principal, Role
 from app.bookings.state import get_own_booking
 from app.core.errors import ConflictError, NotFoundError
+from app.core.idempotency import find_by_idempotency_key
 from app.director.audit import record_action
 from app.events.outbox import DIRECTORS_TOPIC, get_user_topic, queue_change
 from app.events.schemas import ChangedResource
@@ -37,12 +37,11 @@ async def create_ticket(
     now: datetime,
 ) -> SupportTicket:
     await lock_artist(session, artist_id)
-    if idempotency_key is not None:
-        statement = select(SupportTicket).filter_by(
-            artist_id=artist_id, idempotency_key=idempotency_key
-        )
-        if existing_ticket := (await session.exec(statement)).first():
-            return existing_ticket
+    existing_ticket = await find_by_idempotency_key(
+        session, SupportTicket, idempotency_key, artist_id=artist_id
+    )
+    if existing_ticket:
+        return existing_ticket
     if request.booking_id:
         await get_own_booking(session, request.booking_id, artist_id)
     ticket = SupportTicket(
@@ -85,12 +84,11 @@ async def add_reply(
     now: datetime,
 ) -> SupportReply:
     ticket = await lock_ticket(session, ticket_id, author)
-    if idempotency_key is not None:
-        statement = select(SupportReply).filter_by(
-            ticket_id=ticket_id, author_id=author.id, idempotency_key=idempotency_key
-        )
-        if existing_reply := (await session.exec(statement)).first():
-            return existing_reply
+    existing_reply = await find_by_idempotency_key(
+        session, SupportReply, idempotency_key, ticket_id=ticket_id, author_id=author.id
+    )
+    if existing_reply:
+        return existing_reply
     if ticket.status is TicketStatus.CLOSED:
         raise ConflictError("ticket_closed", "This ticket is closed.")
 
