@@ -61,7 +61,7 @@ async def end_open_bookings(
         raise ValueError("end_open_bookings requires artist_id or client_id")
     statement = select(Booking).where(
         col(Booking.status).in_((BookingStatus.REQUESTED, *rules.OCCUPYING_STATUSES)),
-        Booking.start_at > now - rules.MAX_SESSION_DURATION - rules.ROOM_CLOSES_AFTER_END,
+        Booking.start_at > now - rules.MAX_ROOM_TIME_AFTER_START,
         Booking.room_closes_at > now,
     )
     if artist_id is not None:

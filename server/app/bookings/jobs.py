@@ -2,10 +2,10 @@ from datetime import datetime, timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.bookings.conditions import IS_OVERDUE
 from app.bookings.due_bookings import process_due_bookings
 from app.bookings.notices import notify_party
 from app.bookings.state import change_booking_status, lock_booking
-from app.bookings.statements import IS_OVERDUE
 from app.jobs import Job
 from app.models.booking import Booking, BookingStatus, Party
 from app.models.notification import NotificationKind

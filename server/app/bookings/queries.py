@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.bookings.conditions import IS_OVERDUE, has_status, is_pending
 from app.bookings.rules import OCCUPYING_STATUSES
 from app.bookings.schemas import (
     ArtistBooking,
@@ -21,13 +22,7 @@ from app.bookings.schemas import (
     ClientBookingPage,
     DayCount,
 )
-from app.bookings.statements import (
-    IS_OVERDUE,
-    SELECT_ARTIST_BOOKINGS,
-    SELECT_CLIENT_BOOKINGS,
-    has_status,
-    is_pending,
-)
+from app.bookings.statements import SELECT_ARTIST_BOOKINGS, SELECT_CLIENT_BOOKINGS
 from app.core.database import Row, fetch_row, fetch_rows
 from app.core.errors import NotFoundError
 from app.core.pagination import (

@@ -12,6 +12,8 @@ ROOM_CLOSES_AFTER_END = timedelta(minutes=10)
 NO_SHOW_AFTER_START = timedelta(minutes=15)
 LATE_CANCELLATION_PERIOD = timedelta(hours=12)
 MAX_SESSION_DURATION = timedelta(minutes=60)
+# The room of a booking that started earlier than this is closed.
+MAX_ROOM_TIME_AFTER_START = MAX_SESSION_DURATION + ROOM_CLOSES_AFTER_END
 MAX_PENDING_REQUEST_COUNT = 3
 
 TRANSITIONS: dict[BookingStatus, set[BookingStatus]] = {

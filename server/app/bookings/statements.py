@@ -1,15 +1,13 @@
 """The SELECT statements of each party's view of a booking. All take the parameter `now`."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
     JSON,
     ColumnElement,
     DateTime,
-    Interval,
     Select,
-    String,
     and_,
     bindparam,
     case,
@@ -24,42 +22,22 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from app.bookings import rules
+from app.bookings.conditions import (
+    EFFECTIVE_STATUS,
+    build_interval_literal,
+    has_status,
+    is_pending,
+)
 from app.models.artist import Artist
 from app.models.booking import Booking, BookingStatus
 from app.models.client import Client
 from app.models.client_record import ClientRecord
 from app.models.session_note import SessionNote
 
-NOW = bindparam("now", type_=DateTime(timezone=True))
-
-
-def build_status_literal(status: BookingStatus) -> ColumnElement[str]:
-    """An inline literal lets a prepared statement's plan use the status indexes."""
-    return literal_column(f"'{status.value}'", String)
-
-
-def build_interval_literal(duration: timedelta) -> ColumnElement[timedelta]:
-    return literal_column(f"interval '{duration.total_seconds():.0f} seconds'", Interval)
-
 
 def build_instant_column(name: str, expression: object) -> ColumnElement[datetime]:
     """Skips SQLModel's conversion of each value to UTC, which is the connection's zone already."""
     return type_coerce(expression, DateTime(timezone=True)).label(name)
-
-
-def has_status(booking: type[Booking], *statuses: BookingStatus) -> ColumnElement[bool]:
-    return or_(*(col(booking.status) == build_status_literal(status) for status in statuses))
-
-
-def is_pending(booking: type[Booking]) -> ColumnElement[bool]:
-    return and_(has_status(booking, BookingStatus.REQUESTED), col(booking.expires_at) > NOW)
-
-
-IS_OVERDUE = and_(has_status(Booking, BookingStatus.REQUESTED), col(Booking.expires_at) <= NOW)
-# The SQL form of rules.get_effective_status.
-EFFECTIVE_STATUS = case(
-    (IS_OVERDUE, build_status_literal(BookingStatus.EXPIRED)), else_=col(Booking.status)
-)
 
 
 def build_clash_column() -> ColumnElement[Any]:

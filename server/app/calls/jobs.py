@@ -3,9 +3,9 @@ from datetime import timedelta
 from sqlalchemy import distinct, func
 from sqlmodel import and_, col, or_, select
 
+from app.bookings.conditions import NOW, has_status
 from app.bookings.due_bookings import process_due_bookings
 from app.bookings.rules import NO_SHOW_AFTER_START
-from app.bookings.statements import NOW, has_status
 from app.calls.outcomes import UNSETTLED_STATUSES, settle_booking
 from app.jobs import Job
 from app.models.booking import Booking, Party

@@ -5,8 +5,10 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal_column, not_, select
 from sqlmodel import col
 
-from app.bookings.rules import MAX_SESSION_DURATION, ROOM_CLOSES_AFTER_END
-from app.bookings.statements import NOW, build_interval_literal, has_status
+from app.bookings.conditions import NOW, build_interval_literal, has_status
+from app.bookings.rules import (
+    MAX_ROOM_TIME_AFTER_START,
+)
 from app.models.booking import Booking, BookingStatus
 from app.models.client import Client
 from app.models.client_record import ClientRecord
@@ -29,8 +31,7 @@ IS_BOOKING_OF_PAIR = and_(
 IS_UPCOMING = and_(
     has_status(Booking, BookingStatus.CONFIRMED, BookingStatus.IN_PROGRESS),
     col(Booking.room_closes_at) > NOW,
-    col(Booking.start_at)
-    > NOW - build_interval_literal(MAX_SESSION_DURATION + ROOM_CLOSES_AFTER_END),
+    col(Booking.start_at) > NOW - build_interval_literal(MAX_ROOM_TIME_AFTER_START),
 )
 
 # Rows of ClientSummary, with the sort keys.

@@ -10,7 +10,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.availability.rules import get_day_start
-from app.bookings.statements import NOW, has_status
+from app.bookings.conditions import NOW, has_status
 from app.core.database import fetch_rows
 from app.earnings.schemas import CurrencyTotal, Earnings, EarningsMonth
 from app.models.booking import Booking, BookingStatus

@@ -11,8 +11,12 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.availability.rules import get_day_start
-from app.bookings.rules import MAX_SESSION_DURATION, OCCUPYING_STATUSES, ROOM_CLOSES_AFTER_END
-from app.bookings.statements import SELECT_ARTIST_BOOKINGS, has_status, is_pending
+from app.bookings.conditions import has_status, is_pending
+from app.bookings.rules import (
+    MAX_ROOM_TIME_AFTER_START,
+    OCCUPYING_STATUSES,
+)
+from app.bookings.statements import SELECT_ARTIST_BOOKINGS
 from app.core.database import fetch_rows
 from app.earnings.queries import IS_COMPLETED, IS_OWN_BOOKING, list_earnings_months
 from app.home.schemas import Home
@@ -91,7 +95,7 @@ SELECT_UNREAD_THREADS = (
 
 async def get_home(session: AsyncSession, artist_id: UUID, zone: ZoneInfo, now: datetime) -> Home:
     today = now.astimezone(zone).date()
-    earliest_open_room_start = now - MAX_SESSION_DURATION - ROOM_CLOSES_AFTER_END
+    earliest_open_room_start = now - MAX_ROOM_TIME_AFTER_START
     parameters = {
         "user_id": artist_id,
         "now": now,

@@ -9,9 +9,9 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.principal import Principal, Role
+from app.bookings.conditions import NOW, has_status
 from app.bookings.notices import format_notice, notify_party
 from app.bookings.state import lock_booking
-from app.bookings.statements import NOW, has_status
 from app.core.database import fetch_rows
 from app.models.artist import Artist
 from app.models.booking import Booking, BookingStatus, Party

@@ -9,7 +9,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.principal import Principal, Role
-from app.bookings.statements import EFFECTIVE_STATUS
+from app.bookings.conditions import EFFECTIVE_STATUS
 from app.core.database import Row, fetch_row, fetch_rows
 from app.core.errors import NotFoundError
 from app.core.pagination import (
