@@ -1,22 +1,12 @@
-from datetime import date
-from typing import Annotated, Literal
+from typing import Literal
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
-from app.core.schemas import MAX_YEAR, MIN_YEAR, ApiModel, build_validation_error
+from app.core.schemas import ApiModel, CalendarDate, build_validation_error
 
 MINUTES_PER_DAY = 1440
 # A year of blocked dates fits beside the weekly rows, and the body stays below the JSON limit.
 MAX_ROW_COUNT = 500
-
-
-def validate_date(day: date) -> date:
-    if not MIN_YEAR <= day.year <= MAX_YEAR:
-        raise build_validation_error("That date is out of range.")
-    return day
-
-
-CalendarDate = Annotated[date, AfterValidator(validate_date)]
 
 
 class AvailabilityRow(ApiModel):

@@ -1,6 +1,6 @@
 """Base model and field types of the API."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
@@ -48,9 +48,14 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
-def validate_instant(instant: datetime) -> datetime:
-    if not MIN_YEAR <= instant.year <= MAX_YEAR:
+def validate_date(day: date) -> date:
+    if not MIN_YEAR <= day.year <= MAX_YEAR:
         raise build_validation_error("That date is out of range.")
+    return day
+
+
+def validate_instant(instant: datetime) -> datetime:
+    validate_date(instant.date())
     return instant.astimezone(UTC)
 
 
@@ -58,3 +63,4 @@ def validate_instant(instant: datetime) -> datetime:
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=STORABLE_TEXT_PATTERN)]
 TimeZoneName = Annotated[Text, AfterValidator(validate_time_zone)]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_instant)]
+CalendarDate = Annotated[date, AfterValidator(validate_date)]

@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Query
 
-from app.availability.schemas import CalendarDate
+from app.core.schemas import CalendarDate
 from app.dependencies import ApprovedArtist, Now, Session
 from app.earnings import queries
 from app.earnings.schemas import Earnings

@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import suppress
+from datetime import datetime
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from sqlalchemy.exc import OperationalError
@@ -41,11 +42,15 @@ async def authenticate_socket(socket: WebSocket, resources: Resources) -> Princi
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER) from None
 
 
+def ensure_token_is_unexpired(principal: Principal, now: datetime) -> None:
+    if now >= principal.token_expires_at:
+        raise WebSocketException(CLOSE_UNAUTHORIZED)
+
+
 async def answer_pings(socket: WebSocket, principal: Principal, resources: Resources) -> None:
     while True:
         await receive_message(socket, PingCommand, MAX_COMMAND_LENGTH)
-        if resources.clock() >= principal.token_expires_at:
-            raise WebSocketException(CLOSE_UNAUTHORIZED)
+        ensure_token_is_unexpired(principal, resources.clock())
         await send_message(socket, PongEvent())
 
 
@@ -54,8 +59,7 @@ async def forward_events(
 ) -> None:
     while True:
         payload = await queue.get()
-        if resources.clock() >= principal.token_expires_at:
-            raise WebSocketException(CLOSE_UNAUTHORIZED)
+        ensure_token_is_unexpired(principal, resources.clock())
         await socket.send_text(payload or ReadyEvent().model_dump_json())
 
 

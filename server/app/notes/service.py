@@ -47,7 +47,7 @@ async def find_note(session: AsyncSession, booking_id: UUID) -> SessionNote | No
     return note
 
 
-async def build_response(
+async def fetch_own_note(
     session: AsyncSession, booking: Booking, note: SessionNote | None
 ) -> OwnSessionNote:
     parameters = booking.model_dump(include={"artist_id", "client_id", "start_at"})
@@ -58,7 +58,7 @@ async def build_response(
 
 async def get_note(session: AsyncSession, booking_id: UUID, artist_id: UUID) -> OwnSessionNote:
     booking = await get_own_booking(session, booking_id, artist_id)
-    return await build_response(session, booking, await find_note(session, booking_id))
+    return await fetch_own_note(session, booking, await find_note(session, booking_id))
 
 
 def apply_text(note: SessionNote, update: SessionNoteUpdate, field_name: str) -> bool:
@@ -90,4 +90,4 @@ async def save_note(
         queue_change(session, client_topic, ChangedResource.BOOKING, booking_id)
     session.add(note)
     queue_change(session, get_user_topic(artist_id), ChangedResource.NOTE, booking_id)
-    return await build_response(session, booking, note)
+    return await fetch_own_note(session, booking, note)
