@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, bindparam, tuple_
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, bindparam, tuple_
 
 from app.core.database import Row
 from app.core.errors import InvalidInputError
@@ -44,7 +44,9 @@ def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKey]) -> SortKey:
         raise InvalidInputError("cursor", "This list is out of date. Refresh it.") from None
 
 
-def is_after_cursor(*sort_columns: Any, is_descending: bool) -> ColumnElement[bool]:
+def is_after_cursor(
+    *sort_columns: ColumnExpressionArgument[Any], is_descending: bool
+) -> ColumnElement[bool]:
     """`sort_columns` are an instant and an id. Takes the parameters of build_page_parameters."""
     sort_key = tuple_(*sort_columns)
     cursor_key = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))

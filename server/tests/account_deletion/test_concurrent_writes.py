@@ -1,28 +1,17 @@
 import asyncio
 
-from sqlalchemy import text
-
 from app.artists.locks import lock_artist
 from app.images.processing import process_image
 from app.models.booking import Booking
 from app.models.notification import Notification
 from app.models.session_note import SessionNote
-from tests.helpers.images import upload_image
-
-COUNT_LOCK_WAITS = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.helpers.bookings import request_booking
+from tests.helpers.images import list_stored_files, upload_image
+from tests.helpers.waiting import wait_for_blocked_queries
 
 
 async def delete_account(user):
     return await user.api.post("/account/delete", json={"password": user.password})
-
-
-async def wait_for_blocked_transactions(resources, expected_count):
-    async with asyncio.timeout(8), resources.database.read_engine.connect() as connection:
-        while await connection.scalar(COUNT_LOCK_WAITS) < expected_count:  # noqa: ASYNC110
-            await asyncio.sleep(0.02)
 
 
 async def run_behind_artist_lock(resources, artist, *requests):
@@ -32,7 +21,7 @@ async def run_behind_artist_lock(resources, artist, *requests):
         await lock_artist(session, artist.id)
         for request in requests:
             tasks.append(asyncio.create_task(request))
-            await wait_for_blocked_transactions(resources, len(tasks))
+            await wait_for_blocked_queries(resources, len(tasks))
     return [response.status_code for response in await asyncio.gather(*tasks)]
 
 
@@ -50,10 +39,9 @@ async def test_note_saved_during_deletion_is_refused(factory, resources, artist,
 
 async def test_request_in_flight_is_cancelled_by_deletion(factory, resources, artist, client):
     await factory.create_full_availability(artist)
-    body = {"artistId": str(artist.id), "startAt": "2027-02-03T10:00:00Z", "goalNote": "Brows"}
-    request_booking = client.api.post("/client/bookings", json=body)
+    request = request_booking(client, artist, "2027-02-03T10:00:00Z", goalNote="Brows")
 
-    await run_behind_artist_lock(resources, artist, request_booking, delete_account(client))
+    await run_behind_artist_lock(resources, artist, request, delete_account(client))
 
     [booking] = await factory.list_rows(Booking)
     assert (booking.status, booking.goal_note) == ("cancelled_client", "")
@@ -81,4 +69,4 @@ async def test_upload_that_outlasts_deletion_leaves_no_file(artist, settings, mo
     response = await upload_image(artist)
 
     assert response.status_code == 401
-    assert list(settings.media_directory.rglob("*.jpg")) == []
+    assert list_stored_files(settings) == []

@@ -2,7 +2,8 @@
 
 import pytest
 
-from tests.helpers.availability import build_row, list_slots, put_availability, request_booking
+from tests.helpers.availability import build_row, list_slots, put_availability
+from tests.helpers.bookings import request_booking
 
 TUESDAY = "2027-02-02"
 

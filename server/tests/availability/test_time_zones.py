@@ -1,6 +1,7 @@
 import pytest
 
-from tests.helpers.availability import build_row, list_slots, put_availability, request_booking
+from tests.helpers.availability import build_row, list_slots, put_availability
+from tests.helpers.bookings import request_booking
 
 NEW_YORK = "America/New_York"
 

@@ -3,6 +3,7 @@ import pytest
 from app.models.booking import Booking
 from app.models.client_record import ClientRecord
 from app.models.notification import Notification
+from tests.helpers.bookings import request_booking
 
 
 @pytest.fixture(autouse=True)
@@ -10,9 +11,8 @@ async def full_availability(factory, artist):
     await factory.create_full_availability(artist)
 
 
-async def request_slot(client, artist, time="10:00", headers=None, **fields):
-    body = {"artistId": str(artist.id), "startAt": f"2027-02-03T{time}:00Z", **fields}
-    return await client.api.post("/client/bookings", json=body, headers=headers)
+async def request_slot(client, artist, time="10:00", **options):
+    return await request_booking(client, artist, f"2027-02-03T{time}:00Z", **options)
 
 
 async def test_request_keeps_price_after_artist_changes_it(factory, artist, client):

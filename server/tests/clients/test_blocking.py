@@ -1,16 +1,14 @@
 import pytest
 
 from app.models.artist_flag import ArtistFlag
+from tests.helpers.bookings import request_booking
+
+START_AT = "2027-02-05T10:00Z"
 
 
 @pytest.fixture(autouse=True)
-async def availability(factory, artist):
+async def full_availability(factory, artist):
     await factory.create_full_availability(artist)
-
-
-async def request_booking(client, artist, start_at="2027-02-05T10:00Z"):
-    body = {"artistId": str(artist.id), "startAt": start_at}
-    return await client.api.post("/client/bookings", json=body)
 
 
 async def test_block_ends_open_bookings_without_reason_or_flag(factory, artist, client):
@@ -41,17 +39,17 @@ async def test_block_leaves_other_pairs_alone(factory, artist, client):
 
 
 async def test_blocked_client_can_request_again_only_after_unblock(artist, client):
-    await request_booking(client, artist)
+    await request_booking(client, artist, START_AT)
     await artist.api.post(f"/clients/{client.id}/block")
-    assert (await request_booking(client, artist)).json()["code"] == "slot_unavailable"
+    assert (await request_booking(client, artist, START_AT)).json()["code"] == "slot_unavailable"
 
     await artist.api.post(f"/clients/{client.id}/unblock")
 
-    assert (await request_booking(client, artist)).json()["status"] == "requested"
+    assert (await request_booking(client, artist, START_AT)).json()["status"] == "requested"
 
 
 async def test_blocked_requester_is_listed_only_as_blocked(artist, client):
-    await request_booking(client, artist)
+    await request_booking(client, artist, START_AT)
 
     await artist.api.post(f"/clients/{client.id}/block")
 

@@ -4,6 +4,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.helpers.pages import list_pages
+
 
 @pytest.fixture
 def add_client(factory, artist, clock):
@@ -61,14 +63,9 @@ async def test_pages_follow_the_sort_order(artist, add_client, sort, expected_na
     await add_client("Élodie", 3, 4, 5)
     await add_client("Bea", 6, 7)
 
-    names, cursor = [], ""
-    while cursor is not None:
-        params = {"sort": sort, "limit": 1, "cursor": cursor}
-        page = (await artist.api.get("/clients", params=params)).json()
-        names += [item["firstName"] for item in page["items"]]
-        cursor = page["nextCursor"]
+    pages = await list_pages(artist, "/clients", sort=sort, limit=1)
 
-    assert names == expected_names
+    assert [item["firstName"] for page in pages for item in page] == expected_names
 
 
 async def test_clients_with_the_same_name_are_each_listed_once(artist, add_client):

@@ -32,8 +32,3 @@ async def list_slots(client, artist, range_start, range_end):
     response = await client.api.get(f"/client/artists/{artist.id}/slots", params=parameters)
     assert response.status_code == 200
     return [slot["startAt"][5:16] for slot in response.json()["items"]]
-
-
-async def request_booking(client, artist, start_at):
-    body = {"artistId": str(artist.id), "startAt": start_at}
-    return await client.api.post("/client/bookings", json=body)

@@ -1,5 +1,4 @@
 import asyncio
-import os
 import sys
 from contextlib import asynccontextmanager
 from datetime import timedelta
@@ -8,18 +7,13 @@ import pytest
 from sqlalchemy import text
 
 from app.core.clock import get_current_time
-from app.core.database import fetch_rows
 from app.notifications.jobs import send_fallback_mail, send_reminders
-from dev.database import render_url
+from dev.processes import build_environment
 from dev.settings import SERVER_DIRECTORY
 from tests.helpers.notifications import list_kinds, notify_user
+from tests.helpers.waiting import wait_for_blocked_queries
 
 WORKER_TIMEOUT_SECONDS = 60
-POLL_INTERVAL_SECONDS = 0.05
-SELECT_BLOCKED_INSERTS = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database()"
-    " AND wait_event_type = 'Lock' AND query LIKE 'INSERT INTO notification%'"
-)
 
 
 @pytest.fixture(autouse=True)
@@ -31,16 +25,7 @@ def set_clock_to_system_time(clock):
 @asynccontextmanager
 async def run_worker_until_killed(settings, smtp_server):
     """Run the production worker, and send it SIGKILL when the block ends."""
-    environment = os.environ | {
-        "DATABASE_URL": render_url(settings.sqlalchemy_url),
-        "REDIS_URL": settings.redis_url.get_secret_value(),
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "SMTP_URL": f"smtp://127.0.0.1:{smtp_server.port}",
-        "MAIL_FROM": settings.mail_from,
-        "TURN_URL": "turn:unused.invalid",
-        "TURN_SECRET": "unused",
-    }
+    environment = build_environment(settings, smtp_server.port)
     process = await asyncio.create_subprocess_exec(
         sys.executable, "-m", "app.worker", cwd=SERVER_DIRECTORY, env=environment
     )
@@ -52,12 +37,6 @@ async def run_worker_until_killed(settings, smtp_server):
         await process.wait()
 
 
-async def wait_for_blocked_insert(resources):
-    async with resources.database.open_read_session() as session:
-        while not await fetch_rows(session, SELECT_BLOCKED_INSERTS):  # noqa: ASYNC110
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
-
-
 async def test_reminder_is_sent_once_after_kill_inside_its_transaction(
     factory, artist, client, clock, resources, settings, smtp_server
 ):
@@ -66,7 +45,7 @@ async def test_reminder_is_sent_once_after_kill_inside_its_transaction(
     async with resources.open_transaction() as session:
         await session.exec(text("LOCK TABLE notification IN SHARE MODE"))
         async with run_worker_until_killed(settings, smtp_server):
-            await wait_for_blocked_insert(resources)
+            await wait_for_blocked_queries(resources, query_pattern="INSERT INTO notification%")
     assert await list_kinds(artist) == []
 
     await send_reminders(resources)

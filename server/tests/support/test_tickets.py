@@ -2,15 +2,13 @@ import asyncio
 
 import pytest
 
+from tests.helpers.pages import list_pages
 from tests.helpers.sockets import connect_event_socket, receive_json
 from tests.helpers.tickets import create_ticket, create_ticket_id
 
 
-async def list_pages(user, path, **params):
-    pages = [(await user.api.get(path, params=params)).json()]
-    while cursor := pages[-1]["nextCursor"]:
-        pages.append((await user.api.get(path, params={**params, "cursor": cursor})).json())
-    return [[item["id"] for item in page["items"]] for page in pages]
+async def list_page_ids(user, path, **params):
+    return [[item["id"] for item in page] for page in await list_pages(user, path, **params)]
 
 
 async def create_hourly_tickets(artist, clock):
@@ -89,15 +87,15 @@ async def test_artist_sees_latest_activity_first(artist, clock):
     first_id, second_id, third_id = await create_hourly_tickets(artist, clock)
     await artist.api.post(f"/tickets/{first_id}/replies", json={"body": "Any news?"})
 
-    assert await list_pages(artist, "/tickets", limit=2) == [[first_id, third_id], [second_id]]
+    assert await list_page_ids(artist, "/tickets", limit=2) == [[first_id, third_id], [second_id]]
 
 
 async def test_inbox_lists_open_tickets_by_longest_wait(artist, director, clock):
     first_id, closed_id, third_id = await create_hourly_tickets(artist, clock)
     await artist.api.post(f"/tickets/{closed_id}/close")
 
-    assert await list_pages(director, "/director/tickets", limit=1) == [[first_id], [third_id]]
-    assert await list_pages(director, "/director/tickets", status="closed") == [[closed_id]]
+    assert await list_page_ids(director, "/director/tickets", limit=1) == [[first_id], [third_id]]
+    assert await list_page_ids(director, "/director/tickets", status="closed") == [[closed_id]]
 
 
 async def test_new_ticket_reaches_directors_live(socket_url, artist, director):
