@@ -3,6 +3,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from './useServices';
+import { createDraftStorage } from '../services/notes/draftStorage';
 
 const SAVE_DELAY_MS = 300;
 
@@ -17,11 +18,7 @@ export function useStoredDraft<Values>(key: string): StoredDraft<Values> {
   const [values, setValues] = useState<Values | null>();
 
   useEffect(() => {
-    void secureStorage
-      .getItem(key)
-      .then(text => JSON.parse(text ?? 'null'))
-      .catch(() => null)
-      .then(setValues);
+    void createDraftStorage<Values>(secureStorage, key).read().then(setValues);
   }, [secureStorage, key]);
 
   return { values, deleteDraft: () => void secureStorage.removeItem(key).catch(() => undefined) };

@@ -3,7 +3,6 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -63,7 +62,7 @@ export function useBookingDayCounts(from: string, to: string): UseQueryResult<Da
 
 /** Shows the server's answer everywhere at once; the refetch then corrects list membership. */
 function useStoreBooking(): (booking: ArtistBooking) => void {
-  const queryClient = useQueryClient();
+  const { queryClient } = useServices();
   return booking => {
     queryClient.setQueryData<ArtistBooking>(bookingKeys.detail(booking.id), old => old && booking);
     queryClient.setQueriesData<BookingPages>(

@@ -4,7 +4,6 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -117,8 +116,7 @@ function useReviewMutation<Variables = void>(
   sendRequest: (api: Api, variables: Variables) => Promise<{ data: ArtistReview }>,
   { hasInlineError = false } = {},
 ): UseMutationResult<ArtistReview, Error, Variables> {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
+  const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(api, variables)).data,
     onSuccess: review => queryClient.setQueryData(directorKeys.review(review.id), review),

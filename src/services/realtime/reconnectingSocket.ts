@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
 import { SECOND_MS } from '../../utils/duration';
+import { subscribeToForeground } from '../foreground';
 
 export const CLOSE_UNAUTHORIZED = 4401;
 
@@ -94,11 +94,7 @@ export function connectSocket<Incoming, Outgoing>(
   }
 
   const unsubscribeFromOnline = onlineManager.subscribe(isOnline => isOnline && connect());
-  const foregroundSubscription = AppState.addEventListener('change', state => {
-    if (state === 'active') {
-      connect();
-    }
-  });
+  const unsubscribeFromForeground = subscribeToForeground(connect);
   connect();
 
   return {
@@ -106,7 +102,7 @@ export function connectSocket<Incoming, Outgoing>(
     close() {
       isClosed = true;
       unsubscribeFromOnline();
-      foregroundSubscription.remove();
+      unsubscribeFromForeground();
       releaseSocket();
     },
   };
