@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import type { ServerEvent } from '../../src/generated';
@@ -31,6 +31,14 @@ export async function openTab(name: string) {
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressChoice(role: 'checkbox' | 'radio', name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function emitServerEvent(platform: FakePlatform, event: ServerEvent) {

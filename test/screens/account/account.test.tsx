@@ -4,7 +4,13 @@ import { AppState } from 'react-native';
 import { accountState } from '../../fakes/server/accounts';
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { database } from '../../fakes/server/database';
-import { createSignedInPlatform, openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import {
+  createSignedInPlatform,
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../helpers/renderApp';
 
 async function openAccount(platform = createSignedInPlatform()) {
   Object.assign(database.me, { status: 'suspended', suspensionReason: 'Three no-shows.' });
@@ -15,7 +21,7 @@ async function openAccount(platform = createSignedInPlatform()) {
 
 async function deleteAccount(password: string) {
   await pressButton('Delete account');
-  fireEvent.changeText(await screen.findByLabelText('Password'), password);
+  await fillField('Password', password);
   await pressButton('Delete my account');
   await pressButton('Delete forever');
 }

@@ -1,23 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../fakes/platform';
 import { accountState, RESET_CODE } from '../../fakes/server/accounts';
 import { database } from '../../fakes/server/database';
 import { buildError, defineRoute } from '../../fakes/server/routing';
 import { server } from '../../fakes/server/server';
-import { pressButton, renderApp } from '../../helpers/renderApp';
+import { fillField, pressButton, renderApp } from '../../helpers/renderApp';
 
 async function openForgotPassword() {
   renderApp(createFakePlatform());
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), database.me.email);
+  await fillField('E-mail', database.me.email);
   await pressButton('Forgot password?');
 }
 
 async function resetPassword(code: string) {
   await openForgotPassword();
   await pressButton('Send code');
-  fireEvent.changeText(await screen.findByLabelText('8-digit code'), code);
-  fireEvent.changeText(screen.getByLabelText('New password'), 'a new password');
+  await fillField('8-digit code', code);
+  await fillField('New password', 'a new password');
   await pressButton('Change password');
 }
 

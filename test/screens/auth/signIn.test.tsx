@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TOKEN_STORAGE_KEY } from '../../../src/services/account/storageKeys';
 import { createFakePlatform } from '../../fakes/platform';
 import { database } from '../../fakes/server/database';
-import { createSignedInPlatform, pressButton, renderApp } from '../../helpers/renderApp';
+import { createSignedInPlatform, fillField, pressButton, renderApp } from '../../helpers/renderApp';
 
 async function signIn(password = database.password) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), database.me.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await fillField('E-mail', database.me.email);
+  await fillField('Password', password);
   await pressButton('Sign in');
 }
 

@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addAvailabilityRow, availabilityState } from '../../fakes/server/availability';
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { setCurrentTime } from '../../helpers/currentTime';
-import { chooseHour, openAvailability, pressChoice } from '../../helpers/openAvailability';
-import { pressButton } from '../../helpers/renderApp';
+import { chooseHour, openAvailability } from '../../helpers/openAvailability';
+import { pressButton, pressChoice } from '../../helpers/renderApp';
 
 const AWAY_ALL_DAY = { startMinute: 0, endMinute: 1440, isBlocked: true };
 

@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addAvailabilityRow, availabilityState } from '../../fakes/server/availability';
 import { buildError, defineRoute } from '../../fakes/server/routing';
 import { server } from '../../fakes/server/server';
-import { chooseHour, openAvailability, pressChoice } from '../../helpers/openAvailability';
-import { pressButton } from '../../helpers/renderApp';
+import { chooseHour, openAvailability } from '../../helpers/openAvailability';
+import { pressButton, pressChoice } from '../../helpers/renderApp';
 
 const MONDAY_BLOCK = 'Monday, 10:00 AM – 1:00 PM';
 

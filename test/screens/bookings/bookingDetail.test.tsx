@@ -1,14 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addBooking } from '../../fakes/server/bookingFixtures';
-import { openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import { openTab, pressButton, pressChoice, renderApp } from '../../helpers/renderApp';
 
 const LATE_WARNING = /cancelling is flagged/;
 
 async function openBooking(period = 'Upcoming') {
   renderApp();
   await openTab('Schedule');
-  await userEvent.press(screen.getByRole('radio', { name: period }));
+  await pressChoice('radio', period);
   await pressButton(/^Priya, /);
 }
 

@@ -2,7 +2,13 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { database } from '../../fakes/server/database';
-import { emitServerEvent, openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import {
+  emitServerEvent,
+  openTab,
+  pressButton,
+  pressChoice,
+  renderApp,
+} from '../../helpers/renderApp';
 
 const EMPTY_MESSAGE = 'No requests yet — keep your availability up to date';
 
@@ -34,7 +40,7 @@ test('declining sends the chosen reason', async () => {
   await openRequests();
 
   await pressButton('Decline');
-  await userEvent.press(screen.getByRole('radio', { name: 'Not my specialty' }));
+  await pressChoice('radio', 'Not my specialty');
   await pressButton('Decline request');
 
   await waitFor(() =>

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { clientState, getBeautyProfile } from '../../fakes/server/clients';
 import { getNote } from '../../fakes/server/notes';
 import { buildError, defineRoute } from '../../fakes/server/routing';
 import { server } from '../../fakes/server/server';
-import { openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import { openTab, pressButton, pressChoice, renderApp } from '../../helpers/renderApp';
 
 const MAYA = { clientId: '00000000-0000-4000-8000-00000000c002', clientFirstName: 'Maya' };
 const COMPLETED = { status: 'completed', startAt: '2020-12-12T17:00:00.000Z' } as const;
@@ -50,7 +50,7 @@ test('sorting by name reorders the list', async () => {
   await openClients();
   await expectNames(['Priya', 'Maya']);
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Name' }));
+  await pressChoice('radio', 'Name');
 
   await expectNames(['Maya', 'Priya']);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { database } from '../../fakes/server/database';
@@ -9,6 +9,7 @@ import {
   emitServerEvent,
   openTab,
   pressButton,
+  pressChoice,
   renderApp,
   restartApp,
 } from '../../helpers/renderApp';
@@ -138,7 +139,7 @@ test("products can start from last time's list and the client's kit", async () =
 
   await pressButton("Add last time's products");
   expect(screen.getByRole('checkbox', { name: 'Skin tint' })).toBeChecked();
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Cream blush' }));
+  await pressChoice('checkbox', 'Cream blush');
 
   await waitFor(() => expect(note.recommendedProducts).toBe('Primer\nSkin tint\nCream blush'));
 });

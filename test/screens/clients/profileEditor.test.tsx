@@ -5,7 +5,7 @@ import { addBooking } from '../../fakes/server/bookingFixtures';
 import { getBeautyProfile } from '../../fakes/server/clients';
 import { buildError, defineRoute } from '../../fakes/server/routing';
 import { server } from '../../fakes/server/server';
-import { openTab, pressButton, renderApp, restartApp } from '../../helpers/renderApp';
+import { openTab, pressButton, pressChoice, renderApp, restartApp } from '../../helpers/renderApp';
 
 async function openEditor() {
   await openTab('Clients');
@@ -21,7 +21,7 @@ test('a saved profile appears on Client detail and leaves no draft', async () =>
   addBooking();
   const platform = renderApp();
   fireEvent.changeText(await openEditor(), 'Latex');
-  await userEvent.press(screen.getByRole('radio', { name: 'Olive' }));
+  await pressChoice('radio', 'Olive');
 
   await pressButton('Save');
 

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { database } from '../../fakes/server/database';
 import { addAction, addFlag, addReviewedArtist } from '../../fakes/server/director';
-import { openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import { openTab, pressButton, pressChoice, renderApp } from '../../helpers/renderApp';
 
 beforeEach(() => {
   database.me.role = 'director';
@@ -45,7 +45,7 @@ test('search narrows the list', async () => {
 test('an empty filter offers to show all pros', async () => {
   addReviewedArtist();
   await openPros();
-  await userEvent.press(screen.getByRole('radio', { name: 'Flagged' }));
+  await pressChoice('radio', 'Flagged');
   await screen.findByText('No flags to review');
 
   await pressButton('Show all pros');

@@ -1,9 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../../src/utils/duration';
 import { database } from '../../fakes/server/database';
 import { addReviewedApplication, addReviewedArtist } from '../../fakes/server/director';
-import { emitServerEvent, pressButton, renderApp } from '../../helpers/renderApp';
+import { emitServerEvent, pressButton, pressChoice, renderApp } from '../../helpers/renderApp';
 
 const EMPTY_TITLE = "You're all caught up";
 
@@ -26,7 +26,7 @@ async function openReview() {
 
 async function rejectWithSuggestion() {
   await pressButton('Reject');
-  await userEvent.press(screen.getByRole('radio', { name: 'Photos too dark' }));
+  await pressChoice('radio', 'Photos too dark');
   await pressButton('Reject application');
 }
 

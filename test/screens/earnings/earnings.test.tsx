@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ArtistBooking } from '../../../src/generated';
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { setCurrentTime } from '../../helpers/currentTime';
-import { pressButton, renderApp } from '../../helpers/renderApp';
+import { pressButton, pressChoice, renderApp } from '../../helpers/renderApp';
 
 beforeEach(() => setCurrentTime('2027-01-12T18:00:00Z'));
 
@@ -22,7 +22,7 @@ test("choosing a month lists its sessions in the artist's zone", async () => {
   await openEarnings();
   await screen.findByText('Tue 5 Jan, 10:00 AM');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'December 2026, $45.50' }));
+  await pressChoice('radio', 'December 2026, $45.50');
 
   expect(await screen.findByText('Thu 31 Dec, 10:00 PM')).toBeOnTheScreen();
   expect(screen.queryByText('Tue 5 Jan, 10:00 AM')).not.toBeOnTheScreen();
@@ -34,7 +34,7 @@ test('currencies are shown side by side, and the chart offers each', async () =>
   await openEarnings();
   await screen.findByRole('radio', { name: 'January 2027, €40 + $65' });
 
-  await userEvent.press(screen.getByRole('radio', { name: 'EUR' }));
+  await pressChoice('radio', 'EUR');
 
   expect(screen.getByRole('radio', { name: /^January/ })).toHaveTextContent('€40Jan');
 });

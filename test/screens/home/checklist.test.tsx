@@ -3,10 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addAvailabilityRow } from '../../fakes/server/availability';
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { database } from '../../fakes/server/database';
-import { pressChoice } from '../../helpers/openAvailability';
+import {} from '../../helpers/openAvailability';
 import {
   createSignedInPlatform,
   pressButton,
+  pressChoice,
   renderApp,
   restartApp,
 } from '../../helpers/renderApp';

@@ -1,16 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPickedImages } from '../../fakes/media';
 import { applicationState } from '../../fakes/server/applications';
 import { buildApplication } from '../../fakes/server/artistFixtures';
 import { addPortfolioImages, portfolioState } from '../../fakes/server/artists';
 import { database } from '../../fakes/server/database';
-import { emitServerEvent, pressButton, renderApp } from '../../helpers/renderApp';
+import { emitServerEvent, fillField, pressButton, renderApp } from '../../helpers/renderApp';
 
 const findSubmitButton = () => screen.findByRole('button', { name: 'Submit application' });
 
 async function fillHandle(platformName: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(`${platformName} handle`), text);
+  await fillField(`${platformName} handle`, text);
 }
 
 async function addHandle(platformName: string, text: string) {

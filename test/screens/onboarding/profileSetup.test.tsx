@@ -1,9 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { database } from '../../fakes/server/database';
 import {
   createSignedInPlatform,
+  fillField,
   pressButton,
+  pressChoice,
   renderApp,
   restartApp,
 } from '../../helpers/renderApp';
@@ -17,10 +19,6 @@ beforeEach(() => {
   });
 });
 
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function fillRequiredFields() {
   await fillField('Display name', 'Imani Cole');
   await fillField('Price per session', '45,5');
@@ -31,10 +29,10 @@ test("saving stores the profile with the device's time zone and opens Applicatio
   platform.getDeviceTimeZone.mockReturnValue('Europe/Berlin');
   renderApp(platform);
   await fillRequiredFields();
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Mature skin' }));
-  await userEvent.press(screen.getByRole('radio', { name: '30 min' }));
+  await pressChoice('checkbox', 'Mature skin');
+  await pressChoice('radio', '30 min');
   await pressButton('USD');
-  await userEvent.press(screen.getByRole('radio', { name: 'Euro (EUR)' }));
+  await pressChoice('radio', 'Euro (EUR)');
 
   await pressButton('Save and continue');
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addPortfolioImages, portfolioState } from '../../fakes/server/artists';
 import { database } from '../../fakes/server/database';
-import { openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import { fillField, openTab, pressButton, renderApp } from '../../helpers/renderApp';
 
 const listImageIds = () => portfolioState.images.map(image => image.id);
 
@@ -28,7 +28,7 @@ test('the switch pauses new bookings', async () => {
 test('a saved change appears on the profile', async () => {
   await openProfile();
   await pressButton('Edit profile');
-  fireEvent.changeText(await screen.findByLabelText('Price per session'), '72.5');
+  await fillField('Price per session', '72.5');
 
   await pressButton('Save changes');
 
@@ -39,7 +39,7 @@ test('a saved change appears on the profile', async () => {
 test('leaving Edit profile with changes asks first', async () => {
   await openProfile();
   await pressButton('Edit profile');
-  fireEvent.changeText(await screen.findByLabelText('Bio'), 'Bridal since 2016.');
+  await fillField('Bio', 'Bridal since 2016.');
 
   await pressButton('Back');
 

@@ -1,11 +1,18 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addBooking } from '../../fakes/server/bookingFixtures';
 import { database } from '../../fakes/server/database';
 import { buildError, defineRoute } from '../../fakes/server/routing';
 import { server } from '../../fakes/server/server';
 import { addReply, addTicket, supportState } from '../../fakes/server/support';
-import { emitServerEvent, openTab, pressButton, renderApp } from '../../helpers/renderApp';
+import {
+  emitServerEvent,
+  fillField,
+  openTab,
+  pressButton,
+  pressChoice,
+  renderApp,
+} from '../../helpers/renderApp';
 
 const DESCRIPTION = 'The video froze twice.';
 
@@ -20,7 +27,7 @@ async function openSupport() {
 async function fillNewTicket(description = DESCRIPTION) {
   await openSupport();
   await pressButton('New ticket');
-  fireEvent.changeText(await screen.findByLabelText('Description'), description);
+  await fillField('Description', description);
 }
 
 async function openInbox() {
@@ -30,14 +37,14 @@ async function openInbox() {
 }
 
 async function sendReply(body: string) {
-  fireEvent.changeText(await screen.findByLabelText('Write a reply'), body);
+  await fillField('Write a reply', body);
   await pressButton('Send');
 }
 
 test('a new ticket appears in Support as open', async () => {
   await fillNewTicket();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Payment' }));
+  await pressChoice('radio', 'Payment');
   await pressButton('Send to support');
 
   expect(await screen.findByRole('button', { name: /^Payment, Open/ })).toBeOnTheScreen();
@@ -137,7 +144,7 @@ test("a director's reply moves the ticket from Open to Answered", async () => {
   await sendReply('Which phone?');
   await pressButton('Back');
   await screen.findByText('No one is waiting');
-  await userEvent.press(screen.getByRole('radio', { name: 'Answered' }));
+  await pressChoice('radio', 'Answered');
 
   expect(await screen.findByRole('button', { name: /^Amara Okafor, Answered/ })).toBeOnTheScreen();
 });
