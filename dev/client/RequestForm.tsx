@@ -13,7 +13,7 @@ import { useForm } from '../../src/hooks/useForm';
 import { useServices } from '../../src/hooks/useServices';
 import { formatDay } from '../../src/utils/calendarDay';
 import { DAY_MS } from '../../src/utils/duration';
-import { createIdempotencyKey } from '../../src/utils/idempotencyKey';
+import { createUniqueId } from '../../src/utils/uniqueId';
 import { formatTime, getCalendarDay, getSystemTimeZone } from '../../src/utils/zonedTime';
 
 const SLOT_RANGE_MS = 10 * DAY_MS;
@@ -42,7 +42,7 @@ export function RequestForm({ artistId, onRequested }: RequestFormProps): ReactE
     initialValues: { startAt: '', goalNote: '', clientProducts: '' },
     schema: SCHEMA,
     async onSubmit(values) {
-      const headers = { 'Idempotency-Key': createIdempotencyKey() };
+      const headers = { 'Idempotency-Key': createUniqueId() };
       onRequested((await api.requestBooking({ body: { artistId, ...values }, headers })).data.id);
     },
   });

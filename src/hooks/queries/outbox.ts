@@ -7,7 +7,7 @@ import {
 import { useEffect } from 'react';
 
 import type { ChangedResource } from '../../generated';
-import { createIdempotencyKey } from '../../utils/idempotencyKey';
+import { createUniqueId } from '../../utils/uniqueId';
 import { useServices } from '../useServices';
 import type { Page } from './paging';
 
@@ -107,7 +107,7 @@ export function useOutbox<Message extends StoredMessage>(options: OutboxOptions<
     unsentMessages: submissions
       .filter(submission => submission.status !== 'success' && !isStored(submission))
       .reverse(),
-    sendMessage: body => mutate({ body, idempotencyKey: createIdempotencyKey() }),
+    sendMessage: body => mutate({ body, idempotencyKey: createUniqueId() }),
     retryMessage({ body, idempotencyKey }) {
       discardMessage({ body, idempotencyKey });
       mutate({ body, idempotencyKey });

@@ -9,7 +9,7 @@ import { useRef } from 'react';
 
 import type { Ticket, TicketReply, TicketRequest, TicketStatus } from '../../generated';
 import type { QueryMeta } from '../../types/queryMeta';
-import { createIdempotencyKey } from '../../utils/idempotencyKey';
+import { createUniqueId } from '../../utils/uniqueId';
 import { useServices } from '../useServices';
 import { useMe } from './me';
 import { type Outbox, useOutbox } from './outbox';
@@ -116,7 +116,7 @@ export function useCreateTicket(): UseMutationResult<Ticket, Error, TicketReques
     async mutationFn(body: TicketRequest) {
       const json = JSON.stringify(body);
       if (json !== lastAttemptRef.current.json) {
-        lastAttemptRef.current = { json, idempotencyKey: createIdempotencyKey() };
+        lastAttemptRef.current = { json, idempotencyKey: createUniqueId() };
       }
       const headers = { 'Idempotency-Key': lastAttemptRef.current.idempotencyKey };
       return (await api.createTicket({ body, headers })).data;

@@ -2,7 +2,7 @@ import type { PeerLink, Signal } from './peerLink';
 import type { RoomPeer } from '../../generated';
 import type { AnnotationPoint } from '../../types/services/call';
 import { SECOND_MS } from '../../utils/duration';
-import { createIdempotencyKey } from '../../utils/idempotencyKey';
+import { createUniqueId } from '../../utils/uniqueId';
 
 const RETRY_INTERVAL_MS = 3 * SECOND_MS;
 // Connectivity checks, and a link's first offer, get this many intervals before a new offer.
@@ -61,7 +61,7 @@ export function createNegotiator(options: NegotiatorOptions): Negotiator {
   function sendOffer(): void {
     // An ICE restart keeps the old path as a candidate, but cannot repair a failed DTLS session.
     const offeringLink =
-      link && link.getState() !== 'failed' ? link : replaceLink(createIdempotencyKey());
+      link && link.getState() !== 'failed' ? link : replaceLink(createUniqueId());
     offeringLink.sendOffer();
 
     let intervalCount = 0;

@@ -11,7 +11,7 @@ import type {
   RoomToken,
 } from '../../types/services/call';
 import { SECOND_MS } from '../../utils/duration';
-import { createIdempotencyKey } from '../../utils/idempotencyKey';
+import { createUniqueId } from '../../utils/uniqueId';
 import { CLOSE_UNAUTHORIZED, connectSocket } from '../realtime/reconnectingSocket';
 
 const HEARTBEAT_INTERVAL_MS = 3 * SECOND_MS;
@@ -38,7 +38,7 @@ export function connectRoom(
   dependencies: CallDependencies,
   { token, localStream, store, onAnnotation, onClosed }: RoomOptions,
 ): RoomConnection {
-  const instanceId = createIdempotencyKey();
+  const instanceId = createUniqueId();
   let isInRoom = false;
   let hasBeenAdmitted = false;
   let sentStatusText = '';

@@ -4,7 +4,7 @@ import { runOnChange } from './runOnChange';
 import type { Api } from '../../generated';
 import type { KeyValueStorage } from '../../types/services/device';
 import type { PushService } from '../../types/services/push';
-import { createIdempotencyKey } from '../../utils/idempotencyKey';
+import { createUniqueId } from '../../utils/uniqueId';
 import type { EventStream } from '../realtime/eventStream';
 
 const INSTALLATION_ID_KEY = 'installation-id';
@@ -21,8 +21,7 @@ interface Dependencies {
 export function createPushService({ api, events, plainStorage }: Dependencies): PushService {
   return {
     async register() {
-      const pushPlayerId =
-        (await plainStorage.getItem(INSTALLATION_ID_KEY)) ?? createIdempotencyKey();
+      const pushPlayerId = (await plainStorage.getItem(INSTALLATION_ID_KEY)) ?? createUniqueId();
       await plainStorage.setItem(INSTALLATION_ID_KEY, pushPlayerId);
       await api.registerDevice({ body: { pushPlayerId, platform: Platform.OS } });
     },

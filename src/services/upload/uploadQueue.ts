@@ -11,7 +11,7 @@ import {
 import type { Unsubscribe } from '../../types/services/device';
 import type { PickedImage } from '../../types/services/media';
 import { createEmitter } from '../../utils/emitter';
-import { createIdempotencyKey } from '../../utils/idempotencyKey';
+import { createUniqueId } from '../../utils/uniqueId';
 import type { AppServices } from '../createAppServices';
 import { ApiError, describeError } from '../http/apiError';
 
@@ -102,9 +102,7 @@ export function createUploadQueue(services: AppServices): UploadQueue {
 
   return {
     addImages(kind, images) {
-      images.forEach(image =>
-        store.dispatch(uploadAdded({ id: createIdempotencyKey(), kind, image })),
-      );
+      images.forEach(image => store.dispatch(uploadAdded({ id: createUniqueId(), kind, image })));
       void runNextUpload();
     },
     retryUpload(id) {
