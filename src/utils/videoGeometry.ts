@@ -17,7 +17,7 @@ export interface Zoom extends Point {
 /** `fit` shows the whole frame, and `fill` crops it to cover the viewport. */
 export type VideoFit = 'fit' | 'fill';
 
-export const MAX_ZOOM_SCALE = 4;
+const MAX_ZOOM_SCALE = 4;
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 export function clampValue(value: number, min: number, max: number): number {

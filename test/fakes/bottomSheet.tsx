@@ -18,5 +18,4 @@ export const BottomSheetModalProvider = ({ children }: any) => children;
 export const BottomSheetBackdrop = () => null;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
-export const BottomSheetView = View;
 export default View;

@@ -14,7 +14,7 @@ import type {
   RosterPage,
 } from '../../../src/generated';
 
-export const directorState = defineState(() => ({
+const directorState = defineState(() => ({
   artists: [] as ArtistReview[],
   actions: [] as (RecordedAction & { artistId: string })[],
 }));
