@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, delete, update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clients.search import refresh_search_keys
+from app.clients.search_keys import refresh_search_keys
 from app.models.booking import Booking
 from app.models.client_profile import ClientProfile
 from app.models.client_record import ClientRecord

@@ -12,11 +12,11 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clients.schemas import ClientPage, ClientQuery, ClientSort
-from app.clients.search import build_search_condition
 from app.clients.statements import IS_ACCEPTED, SELECT_CLIENTS
 from app.core.database import fetch_rows
 from app.core.pagination import INSTANT_SORT_KEY, build_page, decode_cursor
 from app.core.schemas import Instant, Text
+from app.core.search import build_search_condition
 from app.models.client_record import ClientRecord
 
 SessionCount = Annotated[int, Field(ge=0, le=2**31 - 1)]

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.artists.locks import lock_artist
 from app.clients.records import get_accepted_record, queue_record_change
 from app.clients.schemas import BeautyProfile, BeautyProfileUpdate
-from app.clients.search import refresh_search_keys
+from app.clients.search_keys import refresh_search_keys
 from app.models.client_profile import ClientProfile
 
 

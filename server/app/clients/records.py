@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.clients.search import refresh_search_keys
+from app.clients.search_keys import refresh_search_keys
 from app.core.database import fetch_rows
 from app.core.errors import NotFoundError
 from app.events.outbox import get_user_topic, queue_change

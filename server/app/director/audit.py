@@ -4,12 +4,17 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, tuple_
+from sqlalchemy import Select, bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import fetch_rows
-from app.core.pagination import INSTANT_SORT_KEY, PageQuery, build_page, decode_cursor
+from app.core.pagination import (
+    PageQuery,
+    build_page,
+    build_page_parameters,
+    is_after_cursor,
+)
 from app.director.schemas import RecordedActionPage
 from app.events.outbox import DIRECTORS_TOPIC, queue_change
 from app.events.schemas import ChangedResource
@@ -57,8 +62,8 @@ async def list_actions(
 ) -> RecordedActionPage:
     statement = SELECT_ACTIONS
     if query.cursor:
-        sort_key = tuple_(col(DirectorAction.created_at), col(DirectorAction.id))
-        statement = statement.where(sort_key < decode_cursor(query.cursor, INSTANT_SORT_KEY))
-    parameters = {"artist_id": artist_id, "row_limit": query.limit + 1}
+        sort_columns = (col(DirectorAction.created_at), col(DirectorAction.id))
+        statement = statement.where(is_after_cursor(*sort_columns, is_descending=True))
+    parameters = {"artist_id": artist_id, **build_page_parameters(query)}
     rows = await fetch_rows(session, statement, parameters)
     return build_page(RecordedActionPage, rows, query.limit, ("created_at", "id"))

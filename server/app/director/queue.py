@@ -2,14 +2,19 @@
 
 from typing import Any
 
-from sqlalchemy import Select, bindparam, exists, select, tuple_
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.artists.queries import fetch_listed_rows
 from app.core.database import fetch_rows
-from app.core.pagination import INSTANT_SORT_KEY, PageQuery, build_page, decode_cursor
+from app.core.pagination import (
+    PageQuery,
+    build_page,
+    build_page_parameters,
+    is_after_cursor,
+)
 from app.director.schemas import QueuedApplicationPage
 from app.images.urls import ImageUrlSigner
 from app.models.application import OPEN_APPLICATION_STATUSES, Application, ApplicationStatus
@@ -38,9 +43,8 @@ async def list_open_applications(
 ) -> QueuedApplicationPage:
     statement = SELECT_OPEN_APPLICATIONS
     if query.cursor:
-        cursor_key = decode_cursor(query.cursor, INSTANT_SORT_KEY)
-        statement = statement.where(tuple_(*SORT_COLUMNS) > cursor_key)
-    rows = await fetch_rows(session, statement, {"row_limit": query.limit + 1})
+        statement = statement.where(is_after_cursor(*SORT_COLUMNS, is_descending=False))
+    rows = await fetch_rows(session, statement, build_page_parameters(query))
 
     select_artists = select(Artist).where(col(Artist.id).in_([row["artist_id"] for row in rows]))
     artists = {row["id"]: row for row in await fetch_listed_rows(session, select_artists, signer)}

@@ -22,10 +22,10 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.artists.queries import add_avatar_url
-from app.clients.search import build_search_condition, fold_text
 from app.core.database import fetch_rows
 from app.core.pagination import build_page, decode_cursor
 from app.core.schemas import Text
+from app.core.search import build_search_condition, fold_text
 from app.director.schemas import RosterFilter, RosterPage, RosterQuery
 from app.images.urls import ImageUrlSigner
 from app.models.account import Account

@@ -1,7 +1,5 @@
 """Search that ignores case and accents."""
 
-from uuid import UUID
-
 from sqlalchemy import (
     ColumnElement,
     ColumnExpressionArgument,
@@ -10,13 +8,7 @@ from sqlalchemy import (
     bindparam,
     func,
     select,
-    update,
 )
-from sqlmodel import col
-from sqlmodel.ext.asyncio.session import AsyncSession
-
-from app.models.client import Client
-from app.models.client_record import ClientRecord
 
 
 def fold_text(expression: ColumnExpressionArgument[str]) -> ColumnElement[str]:
@@ -32,21 +24,3 @@ def build_search_condition(folded_text: SQLColumnExpression[str]) -> ColumnEleme
     pattern = "%" + func.regexp_replace(escaped_search, r"\s+", "%", "g", type_=String) + "%"
     # As a subquery, the pattern is computed once instead of for each row.
     return folded_text.like(select(pattern).scalar_subquery())
-
-
-async def refresh_search_keys(
-    session: AsyncSession, client_id: UUID, artist_id: UUID | None = None
-) -> None:
-    """Recompute `sort_name` and `search_text`, in every artist's record if `artist_id` is None."""
-    statement = (
-        update(ClientRecord)
-        .where(col(ClientRecord.client_id) == client_id, col(Client.id) == ClientRecord.client_id)
-        .values(
-            sort_name=fold_text(col(Client.first_name)),
-            search_text=fold_text(col(Client.first_name) + " " + col(ClientRecord.label)),
-        )
-        .execution_options(synchronize_session=False)
-    )
-    if artist_id is not None:
-        statement = statement.where(col(ClientRecord.artist_id) == artist_id)
-    await session.exec(statement)
