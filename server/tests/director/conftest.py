@@ -3,6 +3,7 @@ import pytest
 from app.models.application import ApplicationStatus
 from app.models.artist_flag import ArtistFlag, FlagKind
 from dev.application_factories import insert_application
+from tests.helpers.pages import list_pages
 
 
 @pytest.fixture
@@ -49,13 +50,7 @@ async def application(create_application, applicant):
 def list_all_items(director):
     async def list_all_items(path, **parameters):
         """Read every page, two items at a time."""
-        items, cursor = [], {}
-        while True:
-            response = await director.api.get(path, params={"limit": 2, **parameters, **cursor})
-            page = response.raise_for_status().json()
-            items += page["items"]
-            if page["nextCursor"] is None:
-                return items
-            cursor = {"cursor": page["nextCursor"]}
+        pages = await list_pages(director, path, **{"limit": 2, **parameters})
+        return [item for page in pages for item in page]
 
     return list_all_items

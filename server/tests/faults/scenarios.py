@@ -6,14 +6,7 @@ import httpx
 from app.models.booking import Booking
 from app.models.notification import Notification
 from tests.helpers.sockets import receive_json
-
-WAIT_TIMEOUT_SECONDS = 60
-
-
-async def wait_until(is_satisfied):
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while not await is_satisfied():  # noqa: ASYNC110 (another process changes the state)
-            await asyncio.sleep(0.05)
+from tests.helpers.waiting import WAIT_TIMEOUT_SECONDS
 
 
 async def wait_for_event(socket, expected_event):

@@ -1,16 +1,9 @@
 from datetime import timedelta
 
-from sqlalchemy import text
-
 from app.artists.locks import lock_artist
-from app.core.database import fetch_rows
 from dev.processes import run_worker
 from tests.faults import scenarios
-
-SELECT_BLOCKED_BACKENDS = text(
-    "SELECT pid FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.helpers.waiting import wait_for_blocked_queries, wait_until
 
 
 async def create_overdue_requests(factory, artist, client, count):
@@ -25,15 +18,7 @@ async def wait_until_expired(factory):
     async def has_no_request():
         return not await scenarios.list_booking_ids(factory, "requested")
 
-    await scenarios.wait_until(has_no_request)
-
-
-async def wait_until_blocked(resources):
-    async def has_blocked_backend():
-        async with resources.database.open_read_session() as session:
-            return await fetch_rows(session, SELECT_BLOCKED_BACKENDS)
-
-    await scenarios.wait_until(has_blocked_backend)
+    await wait_until(has_no_request)
 
 
 async def test_job_of_killed_worker_is_finished_once(settings, resources, factory, artist, client):
@@ -44,7 +29,7 @@ async def test_job_of_killed_worker_is_finished_once(settings, resources, factor
     async with resources.open_transaction() as session:
         await lock_artist(session, locked_artist.id)
         async with run_worker(settings) as worker:
-            await wait_until_blocked(resources)
+            await wait_for_blocked_queries(resources)
             await worker.kill()
     assert await scenarios.list_booking_ids(factory, "requested")
 
