@@ -22,6 +22,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
   testTimeout: 60_000,
+  maxWorkers: '100%',
   resolver: 'react-native-worklets/jest/resolver',
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

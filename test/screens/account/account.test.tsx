@@ -112,5 +112,5 @@ test("a director's Account tab has sign-out and no Support row", async () => {
   await openTab('Account');
 
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Support' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Support' })).not.toBeOnTheScreen();
 });

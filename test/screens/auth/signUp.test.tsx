@@ -76,5 +76,5 @@ test('only a configured legal page is linked', async () => {
   await pressButton('Terms of service');
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com/terms');
-  expect(screen.queryByRole('button', { name: 'Privacy policy' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Privacy policy' })).not.toBeOnTheScreen();
 });

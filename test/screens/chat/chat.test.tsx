@@ -70,7 +70,7 @@ test('a failed message is retried with the same idempotency key', async () => {
 
   await waitFor(() => expect(chatState.messages).toHaveLength(1));
   expect(recordKey).toHaveBeenCalledWith(chatState.messages[0]?.idempotencyKey);
-  expect(screen.queryByText(/^Not sent/)).toBeNull();
+  expect(screen.queryByText(/^Not sent/)).not.toBeOnTheScreen();
 });
 
 test('a message whose response was lost is shown once, as sent', async () => {
@@ -83,7 +83,7 @@ test('a message whose response was lost is shown once, as sent', async () => {
   await sendMessage('Hello');
 
   await waitFor(() => expect(chatState.messages).toHaveLength(1));
-  await waitFor(() => expect(screen.queryByText(/^Not sent|^Sending/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Not sent|^Sending/)).not.toBeOnTheScreen());
   expect(screen.getAllByRole('article')).toHaveLength(1);
 });
 
@@ -176,7 +176,7 @@ test('a cancellation replaces the composer with the reason', async () => {
   await emitServerEvent(platform, { type: 'change', resource: 'booking', id: booking.id });
 
   expect(await screen.findByText(/was cancelled, so the chat is read-only/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Message Priya')).toBeNull();
+  expect(screen.queryByLabelText('Message Priya')).not.toBeOnTheScreen();
 });
 
 test('the menu reports a problem with the session linked', async () => {

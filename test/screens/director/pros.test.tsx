@@ -38,7 +38,9 @@ test('search narrows the list', async () => {
 
   await userEvent.paste(screen.getByLabelText('Search name or e-mail'), 'rosa');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Amara Okafor' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Amara Okafor' })).not.toBeOnTheScreen(),
+  );
   expect(screen.getByRole('button', { name: 'Rosa Delgado' })).toBeOnTheScreen();
 });
 
@@ -61,7 +63,7 @@ test('dismissing a flag removes only that flag', async () => {
 
   await pressButton('Dismiss No-show, Tue 5 Jan with Priya');
 
-  await waitFor(() => expect(screen.queryByText('No-show')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('No-show')).not.toBeOnTheScreen());
   expect(screen.getByText(/3 h 00 min before the start\s“On set”/)).toBeOnTheScreen();
 });
 

@@ -63,7 +63,7 @@ test('no sixth handle can be added', async () => {
     await addHandle(platformName, 'amara');
   }
 
-  expect(screen.queryByRole('button', { name: 'Add a social handle' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add a social handle' })).not.toBeOnTheScreen();
 });
 
 test('Submit is disabled offline', async () => {
@@ -95,7 +95,7 @@ test('a picker that ignores the limit cannot exceed 12 pictures', async () => {
 
   expect(await screen.findByRole('button', { name: 'Edit picture 12' })).toBeOnTheScreen();
   expect(portfolioState.images).toHaveLength(12);
-  expect(screen.queryByRole('button', { name: 'Add pictures' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add pictures' })).not.toBeOnTheScreen();
 });
 
 test('removing a failed upload enables Submit', async () => {

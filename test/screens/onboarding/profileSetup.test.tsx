@@ -87,7 +87,7 @@ test('a picked avatar is saved without clearing the form', async () => {
   await pressButton('Add a profile picture');
 
   await waitFor(() => expect(database.me.avatarUrl).toBe('file:///picked-1.jpg'));
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
   expect(screen.getByRole('button', { name: 'Change profile picture' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Imani Cole');
 });

@@ -33,7 +33,7 @@ test('a saved change appears on the profile', async () => {
   await pressButton('Save changes');
 
   expect(await screen.findByText('$72.50 · 60 min')).toBeOnTheScreen();
-  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
 });
 
 test('leaving Edit profile with changes asks first', async () => {

@@ -25,7 +25,7 @@ test("the profile takes the device's zone only after she agrees", async () => {
 
   await pressButton('Switch');
 
-  await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
   expect(database.me.timeZone).toBe('Europe/Berlin');
 });
 
@@ -38,7 +38,7 @@ test('a declined zone is not asked about again, and stays available in Edit prof
   await pressButton('Edit profile');
 
   expect(await screen.findByRole('button', { name: 'Switch to Berlin time' })).toBeOnTheScreen();
-  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
 });
 
 test.each([

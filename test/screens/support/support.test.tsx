@@ -133,7 +133,7 @@ test('closing a ticket removes the composer', async () => {
   await pressButton('Yes, close it');
 
   expect(await screen.findByText('This ticket is closed.')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Write a reply')).toBeNull();
+  expect(screen.queryByLabelText('Write a reply')).not.toBeOnTheScreen();
 });
 
 test("a director's reply moves the ticket from Open to Answered", async () => {
