@@ -48,5 +48,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     backgroundColor: colors.translucentControl,
   },
-  badge: { position: 'absolute', top: -2, right: -2 },
+  // The border separates the pink badge from a pink card.
+  badge: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    minWidth: 22,
+    minHeight: 22,
+    borderWidth: 2,
+    borderColor: colors.background,
+  },
 });

@@ -99,23 +99,25 @@ function ViewerContent({
         onPress={() => onIndexChange(null)}
         style={[styles.closeButton, { top }]}
       />
-      <Row gap={16} style={[styles.pager, { bottom }]}>
-        <IconButton
-          icon="chevron-left"
-          label="Previous picture"
-          isDisabled={index === 0}
-          onPress={() => onIndexChange(index - 1)}
-        />
-        <AppText variant="label" aria-live="polite">
-          {index + 1} of {images.length}
-        </AppText>
-        <IconButton
-          icon="chevron-right"
-          label="Next picture"
-          isDisabled={index === images.length - 1}
-          onPress={() => onIndexChange(index + 1)}
-        />
-      </Row>
+      {images.length > 1 && (
+        <Row gap={16} style={[styles.pager, { bottom }]}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous picture"
+            isDisabled={index === 0}
+            onPress={() => onIndexChange(index - 1)}
+          />
+          <AppText variant="label" aria-live="polite">
+            {index + 1} of {images.length}
+          </AppText>
+          <IconButton
+            icon="chevron-right"
+            label="Next picture"
+            isDisabled={index === images.length - 1}
+            onPress={() => onIndexChange(index + 1)}
+          />
+        </Row>
+      )}
     </GestureHandlerRootView>
   );
 }

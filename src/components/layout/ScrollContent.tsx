@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { colors } from '../../config/colors';
+import { colors, gradients } from '../../config/colors';
 import { GUTTER } from '../../config/layout';
 import { useHomeBarInset, useScrollBottomInset } from '../../hooks/useBottomInset';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -43,6 +44,7 @@ export function ScrollContent({ children, footer, onRefresh }: ScrollContentProp
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: homeBarInset }]}
           >
+            <LinearGradient colors={gradients.fadeToBackground} style={styles.fade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -55,4 +57,13 @@ const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, backgroundColor: colors.background },
+  // As tall as the content's bottom padding, so the end of the content is never dimmed.
+  fade: {
+    position: 'absolute',
+    top: -GUTTER,
+    left: 0,
+    right: 0,
+    height: GUTTER,
+    pointerEvents: 'none',
+  },
 });

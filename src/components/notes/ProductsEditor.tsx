@@ -12,7 +12,11 @@ export function ProductsEditor({ bookingId }: { bookingId: string }): ReactEleme
   const previousProducts = listProductLines(useSessionNote(bookingId).data?.previousProducts ?? '');
   return (
     <>
-      <NoteTextField field={field} label="Recommended products" placeholder="One product a line" />
+      <NoteTextField
+        field={field}
+        label="Recommended products"
+        placeholder="One product per line"
+      />
       {previousProducts.some(product => !hasProduct(field.text, product)) && (
         <Row>
           <Chip

@@ -37,9 +37,11 @@ export function EmptyState({
           {message}
         </AppText>
       ) : null}
-      <Column gap={8} style={styles.actions}>
-        {children}
-      </Column>
+      {children ? (
+        <Column gap={8} style={styles.actions}>
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }

@@ -18,6 +18,8 @@ import { sizes } from '../../config/layout';
 export const HOUR_HEIGHT = 24;
 const NEW_BLOCK_MINUTES = 120;
 const LABEL_HEIGHT = 18;
+// Half of the gap between two columns. It belongs to the column's touch target.
+const COLUMN_INSET = 2;
 
 export interface DayColumnProps {
   weekday: number;
@@ -47,6 +49,7 @@ export function DayColumn(props: DayColumnProps): ReactElement {
         role="button"
         aria-label={`Add hours on ${name}`}
         disabled={isDisabled}
+        hitSlop={{ left: COLUMN_INSET, right: COLUMN_INSET }}
         onPressIn={event => recordTouch(event.nativeEvent.locationY)}
         onPress={() => onAdd({ weekday, ...touchedRangeRef.current })}
         // Without this, VoiceOver touches the column's center, which a block may cover.
@@ -63,7 +66,7 @@ export function DayColumn(props: DayColumnProps): ReactElement {
             key={range.startMinute}
             aria-label={`${name}, ${formatRange(range)}`}
             disabled={isDisabled}
-            hitSlop={{ top: slop, bottom: slop }}
+            hitSlop={{ top: slop, bottom: slop, left: COLUMN_INSET, right: COLUMN_INSET }}
             onPress={() => onEdit({ weekday, ...range })}
             style={[styles.block, { top, height }]}
           >
@@ -81,13 +84,13 @@ export function DayColumn(props: DayColumnProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  column: { flex: 1, paddingHorizontal: COLUMN_INSET },
   track: { flex: 1, borderRadius: 10, backgroundColor: colors.border },
   pressedTrack: { backgroundColor: colors.strongBorder },
   block: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    left: COLUMN_INSET,
+    right: COLUMN_INSET,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingVertical: 4,

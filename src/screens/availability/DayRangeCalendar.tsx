@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { colors } from '../../config/colors';
+import { sizes } from '../../config/layout';
 import { useBookingDayCounts } from '../../hooks/queries/bookings';
 import { useTimeZone } from '../../hooks/queries/me';
 import { useToday } from '../../hooks/useToday';
@@ -111,6 +112,13 @@ function WeekdayNames(): ReactElement {
 
 const styles = StyleSheet.create({
   stretched: { flex: 1 },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  // On a narrow phone, minWidth extends the calendar into the sheet's padding.
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAYS.length * sizes.touchTarget,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
   weekdayNames: { paddingVertical: 4 },
 });

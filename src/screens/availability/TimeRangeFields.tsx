@@ -62,16 +62,16 @@ export function TimeRangeFields({ range, onChange }: TimeRangeFieldsProps): Reac
           );
         })}
       </Row>
-      {openField && (
-        <TimeChoices
-          minuteOfDay={range[openField] % MINUTES_PER_DAY}
-          onChange={minute => setTime(openField, minute)}
-        />
-      )}
       {!isValidRange(range) && (
         <Notice
           tone="error"
           message="The end must be after the start. For hours past midnight, add the rest to the next day."
+        />
+      )}
+      {openField && (
+        <TimeChoices
+          minuteOfDay={range[openField] % MINUTES_PER_DAY}
+          onChange={minute => setTime(openField, minute)}
         />
       )}
     </>

@@ -13,7 +13,7 @@ const TICK_HOURS = 3;
 const TICK_MINUTES = TICK_HOURS * 60;
 // The grid always shows these hours, and grows to hold the artist's.
 const MIN_VISIBLE_RANGE = { startMinute: 9 * 60, endMinute: 21 * 60 };
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 36;
 const LABEL_FONT_SCALE = 1.1;
 
 interface WeekGridProps extends Pick<DayColumnProps, 'isDisabled' | 'onAdd' | 'onEdit'> {
@@ -28,7 +28,7 @@ export function WeekGrid({ rows, ...columnProps }: WeekGridProps): ReactElement 
 
   return (
     <Card style={styles.card}>
-      <Row aria-hidden gap={4} style={styles.dayNames}>
+      <Row aria-hidden gap={0} style={styles.dayNames}>
         {WEEKDAYS.map(({ name }) => (
           <AppText key={name} variant="caption" isCentered style={styles.dayName}>
             {name[0]}
@@ -65,10 +65,10 @@ export function WeekGrid({ rows, ...columnProps }: WeekGridProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingHorizontal: 12, paddingTop: 12 },
-  dayNames: { paddingLeft: AXIS_WIDTH + 4 },
+  card: { gap: 8, paddingLeft: 8, paddingRight: 4, paddingTop: 12 },
+  dayNames: { paddingLeft: AXIS_WIDTH },
   dayName: { flex: 1 },
-  columns: { flexDirection: 'row', gap: 4 },
+  columns: { flexDirection: 'row' },
   // The negative margin centers the first and the last label on the edges of the columns.
   axis: { width: AXIS_WIDTH, marginVertical: -7, justifyContent: 'space-between' },
 });

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ChoiceCell } from './ChoiceCell';
 import { WEEKDAYS } from './weeklyHours';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Stack';
+
+// In a narrower window, 7 columns in a sheet are each smaller than a touch target.
+const MIN_SINGLE_ROW_WIDTH = 348;
 
 interface WeekdayPickerProps {
   label: string;
@@ -20,6 +24,8 @@ export function WeekdayPicker({
   disabledWeekdays = [],
   onChange,
 }: WeekdayPickerProps): ReactElement {
+  const columnCount = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? 4 : WEEKDAYS.length;
+
   function toggleWeekday(weekday: number): void {
     const otherWeekdays = selectedWeekdays.filter(selected => selected !== weekday);
     if (isSingleChoice) {
@@ -32,14 +38,14 @@ export function WeekdayPicker({
   return (
     <Column gap={4}>
       <AppText variant="caption">{label}</AppText>
-      <Row gap={0} role={isSingleChoice ? 'radiogroup' : 'group'} aria-label={label}>
+      <Row gap={0} isWrapping role={isSingleChoice ? 'radiogroup' : 'group'} aria-label={label}>
         {WEEKDAYS.map(({ weekday, name }) => (
           <ChoiceCell
             key={name}
             role={isSingleChoice ? 'radio' : 'checkbox'}
             text={name.slice(0, 3)}
             label={name}
-            columnCount={WEEKDAYS.length}
+            columnCount={columnCount}
             isSelected={selectedWeekdays.includes(weekday)}
             isDisabled={disabledWeekdays.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}

@@ -36,15 +36,17 @@ export function RequestCard({ booking }: { booking: ArtistBooking }): ReactEleme
           <Row gap={12} style={styles.client}>
             <InitialAvatar id={booking.clientId} name={booking.clientFirstName} />
             <Column isFlexible>
-              <Row gap={6}>
-                <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-                  {booking.clientFirstName}
-                </AppText>
-                <CountBadge count={booking.unreadCount} />
+              <Row>
+                <Row isFlexible gap={6}>
+                  <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+                    {booking.clientFirstName}
+                  </AppText>
+                  <CountBadge count={booking.unreadCount} />
+                </Row>
+                <ExpiryTag expiresAt={booking.expiresAt} />
               </Row>
               <AppText variant="secondary">{describeClientHistory(booking)}</AppText>
             </Column>
-            <ExpiryTag expiresAt={booking.expiresAt} />
           </Row>
           <Row>
             <Icon

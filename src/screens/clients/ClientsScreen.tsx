@@ -7,10 +7,11 @@ import { ClientRow } from './ClientRow';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
 import { SearchField } from '../../components/form/SearchField';
+import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { TitleHeader } from '../../components/layout/TitleHeader';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
 import { CardSkeleton } from '../../components/states/Skeleton';
 import { GUTTER } from '../../config/layout';
@@ -51,7 +52,12 @@ export function ClientsScreen(): ReactElement {
             value={searchText}
             onChangeText={setSearchText}
           />
-          <ChipGroup label="Sort by" options={SORT_OPTIONS} value={sort} onChange={setSort} />
+          <Row>
+            <Icon name="sort" size={20} color="caption" />
+            <Column isFlexible>
+              <ChipGroup label="Sort by" options={SORT_OPTIONS} value={sort} onChange={setSort} />
+            </Column>
+          </Row>
         </Column>
       )}
       <PagedList

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   swatch: { borderRadius: radii.capsule },
   scale: { margin: -4 },
   scaleCell: { flex: 1 },
-  picker: { rowGap: 6, marginHorizontal: -4 },
-  pickerCell: { width: '25%', minHeight: sizes.touchTarget },
+  picker: { marginHorizontal: -4, marginBottom: -10 },
+  pickerCell: { width: '25%', minHeight: sizes.touchTarget, marginBottom: 10 },
 });

@@ -27,7 +27,8 @@ const STATUS_TEXTS: Record<
   submitted: {
     label: 'Submitted',
     tone: 'accent',
-    title: 'Your application is in',
+    // The no-break space keeps the last word from wrapping alone.
+    title: 'Your application is\u00a0in',
     message: WAITING_MESSAGE,
   },
   in_review: {
