@@ -1,5 +1,6 @@
 import { createArtist, createBooking, createClientUser } from '../../test/e2e/helpers/backend';
 import { expect, pressButton, test } from '../../test/e2e/helpers/fixtures';
+import { createArtistWithPortfolio } from '../../test/e2e/helpers/images';
 import { BUSY_ARTIST } from '../testAccounts';
 import { captureScreen, failRequests, stallRequests } from './capture';
 
@@ -18,6 +19,28 @@ test('home and earnings of a busy pro', async ({ openArtistApp }) => {
   await captureScreen(page, 'home-end');
   await pressButton(page, EARNINGS_BUTTON);
   await captureScreen(page, 'earnings');
+});
+
+test('home with a due session', async ({ openArtistApp }) => {
+  const artist = await createArtistWithPortfolio(3, { ...NEW_YORK, sessionMinutes: 45 });
+  const client = await createClientUser();
+  for (const daysAgo of [1, 2, 3, 4, 5, 30, 31, 32, 33, 60, 61, 62, 90, 91, 120, 121, 150]) {
+    await createBooking(artist, client, { status: 'completed', startsInMinutes: -daysAgo * 1440 });
+  }
+  await createBooking(artist, client);
+  await createBooking(artist, await createClientUser({ firstName: 'Noor' }), {
+    startsInMinutes: 154,
+    goalNote: 'Winged liner for hooded eyes',
+  });
+  for (const firstName of ['Maya', 'Jules', 'Sofia']) {
+    await createBooking(artist, await createClientUser({ firstName }), {
+      status: 'requested',
+      startsInMinutes: 3000,
+    });
+  }
+  const page = await openArtistApp(artist);
+  await expect(page.getByRole('button', { name: 'Join' })).toBeEnabled();
+  await captureScreen(page, 'home-due');
 });
 
 test('home with a due session and long names', async ({ openArtistApp }) => {
