@@ -43,15 +43,21 @@ export function connectRoom(
   let hasBeenAdmitted = false;
   let sentStatusText = '';
 
+  function createConnection(): RTCPeerConnection {
+    return devices.createPeerConnection({
+      // Copied, because react-native-webrtc modifies its configuration.
+      iceServers: token.iceServers.map(server => ({ ...server })),
+      iceTransportPolicy: token.iceTransportPolicy,
+      bundlePolicy: 'max-bundle',
+      iceCandidatePoolSize: 1,
+    });
+  }
+
   const negotiator = createNegotiator({
     isOfferer: dependencies.party === 'artist',
     createLink(id, onStateChange) {
-      const connection = devices.createPeerConnection({
-        // Copied, because react-native-webrtc modifies its configuration.
-        iceServers: token.iceServers.map(server => ({ ...server })),
-        iceTransportPolicy: token.iceTransportPolicy,
-        bundlePolicy: 'max-bundle',
-      });
+      const connection = preparedConnection ?? createConnection();
+      preparedConnection = undefined;
       return createPeerLink(id, connection, localStream, {
         onSignal: signal => socket.send({ type: 'signal', signal }),
         onRemoteStream: remoteStream => store.update({ remoteStream }),
@@ -131,6 +137,8 @@ export function connectRoom(
     },
   });
   const unsubscribeFromStore = store.subscribe(sendChangedStatus);
+  // Allocates its relay address while the socket connects and the other party is awaited.
+  let preparedConnection: RTCPeerConnection | undefined = createConnection();
 
   return {
     sendAnnotation: negotiator.sendAnnotation,
@@ -139,6 +147,7 @@ export function connectRoom(
       socket.send({ type: 'leave' });
       socket.close();
       negotiator.close();
+      preparedConnection?.close();
     },
   };
 }
