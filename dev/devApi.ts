@@ -1,7 +1,8 @@
 import axios, { type AxiosInstance } from 'axios';
 
-import { API_URL_KEY } from './storageKeys';
 import { parseApiUrl } from '../src/config/environment';
+
+import { API_URL_KEY } from './storageKeys';
 
 export function getPreviewApiUrl(): string {
   return parseApiUrl(localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL, false);

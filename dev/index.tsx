@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
 import { App } from '../App';
+
 import { ClientApp } from './client/ClientApp';
 import { DevPanel } from './panel/DevPanel';
 import { createPreviewServices } from './standIns/createPreviewServices';

@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { ClientChat } from './ClientChat';
-import { useClientBooking } from './queries';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
@@ -15,6 +13,9 @@ import { useCurrentTime } from '../../src/hooks/useCurrentTime';
 import { useServices } from '../../src/hooks/useServices';
 import { getRoomState, STATUS_APPEARANCE } from '../../src/utils/bookingStatus';
 import { formatDateTime, getSystemTimeZone } from '../../src/utils/zonedTime';
+
+import { ClientChat } from './ClientChat';
+import { useClientBooking } from './queries';
 
 export function BookingView({
   bookingId,

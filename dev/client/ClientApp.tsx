@@ -2,14 +2,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
 
-import { ArtistList } from './ArtistList';
-import { BookingList } from './BookingList';
-import { BookingView } from './BookingView';
-import { ClientCall } from './ClientCall';
-import { ClientSignIn } from './ClientSignIn';
-import { IncomingCallBanner } from './IncomingCallBanner';
-import { useClientBooking } from './queries';
-import { RequestForm } from './RequestForm';
 import { AppProviders } from '../../src/components/AppProviders';
 import { ChipGroup } from '../../src/components/Chip';
 import { IconButton } from '../../src/components/IconButton';
@@ -19,6 +11,15 @@ import { TitleHeader } from '../../src/components/layout/TitleHeader';
 import { useServices } from '../../src/hooks/useServices';
 import { useStoreState } from '../../src/hooks/useStoreState';
 import type { PlatformServices } from '../../src/types/services/platform';
+
+import { ArtistList } from './ArtistList';
+import { BookingList } from './BookingList';
+import { BookingView } from './BookingView';
+import { ClientCall } from './ClientCall';
+import { ClientSignIn } from './ClientSignIn';
+import { IncomingCallBanner } from './IncomingCallBanner';
+import { useClientBooking } from './queries';
+import { RequestForm } from './RequestForm';
 
 const TAB_OPTIONS = [
   { value: 'sessions', label: 'My sessions' },

@@ -14,6 +14,7 @@ import {
   TEST_PASSWORD,
   type TestAccount,
 } from '../testAccounts';
+
 import { CallSection } from './CallSection';
 import { MailSection } from './MailSection';
 import { PermissionSection } from './PermissionSection';

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_MS } from '../../src/utils/duration';
 import {
   createArtist,
   createClientUser,
@@ -10,8 +11,8 @@ import { API_URL } from '../../test/e2e/helpers/environment';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
 import { BUSY_ARTIST } from '../testAccounts';
+
 import { captureScreen, failRequests, stallRequests } from './capture';
-import { DAY_MS } from '../../src/utils/duration';
 
 const LONG_NAME = 'Maximiliana-Alexandrina Wolfeschlegelste';
 

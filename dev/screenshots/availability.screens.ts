@@ -7,6 +7,7 @@ import {
   test,
 } from '../../test/e2e/helpers/fixtures';
 import { BUSY_ARTIST } from '../testAccounts';
+
 import { captureScreen, failRequests, stallRequests } from './capture';
 
 async function openAvailability(openApp: OpenApp, user: { email: string }, options?: OpenOptions) {

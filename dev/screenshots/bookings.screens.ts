@@ -1,6 +1,7 @@
 import { createArtist, createBooking, createClientUser } from '../../test/e2e/helpers/backend';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { BUSY_ARTIST } from '../testAccounts';
+
 import { captureScreen, failRequests, stallRequests } from './capture';
 
 const NEW_ARTIST = { email: 'lena@example.com' };

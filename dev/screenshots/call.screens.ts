@@ -1,4 +1,3 @@
-import { captureScreen, failRequests } from './capture';
 import {
   advanceRoomTime,
   createDueBooking,
@@ -11,6 +10,8 @@ import {
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { FAKE_CALL_KEY, FAKE_DROP_CHANNEL, FAKE_REFUSAL_KEY } from '../callSettings';
 import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
+
+import { captureScreen, failRequests } from './capture';
 
 test('call', async ({ openArtistApp, openClientApp }) => {
   const { artist, client, bookingId } = await createDueBooking();

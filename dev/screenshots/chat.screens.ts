@@ -1,5 +1,3 @@
-import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
-import { captureScreen, failRequests, stallRequests } from './capture';
 import {
   createArtist,
   createBooking,
@@ -8,6 +6,9 @@ import {
 } from '../../test/e2e/helpers/backend';
 import { openChat, sendMessage } from '../../test/e2e/helpers/chat';
 import { expect, pressButton, test } from '../../test/e2e/helpers/fixtures';
+import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
+
+import { captureScreen, failRequests, stallRequests } from './capture';
 
 async function createChat(firstName = 'Priya') {
   const artist = await createArtist({ timeZone: 'America/New_York' });

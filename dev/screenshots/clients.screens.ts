@@ -9,6 +9,7 @@ import {
 import { startCall } from '../../test/e2e/helpers/call';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { BUSY_ARTIST } from '../testAccounts';
+
 import { captureScreen, failRequests, stallRequests } from './capture';
 
 const LONG_NAME = 'Maximiliana-Alexandrina Wolfeschlegelste';

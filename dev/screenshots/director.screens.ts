@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, failRequests, stallRequests } from './capture';
 import { createArtist, devApi } from '../../test/e2e/helpers/backend';
 import { findQueueCard } from '../../test/e2e/helpers/director';
 import { API_URL } from '../../test/e2e/helpers/environment';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
+
+import { captureScreen, failRequests, stallRequests } from './capture';
 
 const DIRECTOR = { email: 'director@example.com' };
 const LONG_NAME = 'Maximiliana-Alexandrina Wolfeschlegelste';

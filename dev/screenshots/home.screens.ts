@@ -2,6 +2,7 @@ import { createArtist, createBooking, createClientUser } from '../../test/e2e/he
 import { expect, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { createArtistWithPortfolio } from '../../test/e2e/helpers/images';
 import { BUSY_ARTIST } from '../testAccounts';
+
 import { captureScreen, failRequests, stallRequests } from './capture';
 
 const NEW_YORK = { timeZone: 'America/New_York' };

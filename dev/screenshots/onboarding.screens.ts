@@ -1,4 +1,3 @@
-import { captureScreen, failRequests, stallRequests } from './capture';
 import { createArtist } from '../../test/e2e/helpers/backend';
 import { expect, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import {
@@ -9,6 +8,8 @@ import {
   pickFiles,
 } from '../../test/e2e/helpers/images';
 import { DENIED_PERMISSIONS_KEY } from '../storageKeys';
+
+import { captureScreen, failRequests, stallRequests } from './capture';
 
 const DRAFT = { status: 'draft', timeZone: 'America/New_York' };
 
@@ -63,7 +64,7 @@ test('application with problems', async ({ openArtistApp }) => {
   const page = await openArtistApp(artist, { storage: { [DENIED_PERMISSIONS_KEY]: 'photos' } });
   await pressButton(page, 'Add pictures');
   await captureScreen(page, 'application-permission-denied');
-  await pressButton(page, 'Open settings');
+  await pressButton(page, 'Open Settings');
   await pickFiles(page, { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
   await page.getByText('1 picture needs removing').waitFor();
   await captureScreen(page, 'application-refused-file');

@@ -1,7 +1,8 @@
-import { captureScreen, stallRequests } from './capture';
 import { createArtist } from '../../test/e2e/helpers/backend';
 import { openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { BUSY_ARTIST, REGULAR_CLIENT } from '../testAccounts';
+
+import { captureScreen, stallRequests } from './capture';
 
 test('profile', async ({ openArtistApp }) => {
   const page = await openArtistApp(BUSY_ARTIST);

@@ -2,6 +2,7 @@ import { createArtist, createBooking, createClientUser } from '../../test/e2e/he
 import { attachScreenshot, openUpcomingBooking } from '../../test/e2e/helpers/chat';
 import { expect, openTab, pressButton, test } from '../../test/e2e/helpers/fixtures';
 import { BUSY_ARTIST } from '../testAccounts';
+
 import { captureScreen, failRequests, stallRequests } from './capture';
 
 const LONG_NAME = 'Maximiliana-Alexandrina Wolfeschlegelste';

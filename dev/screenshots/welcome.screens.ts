@@ -1,5 +1,6 @@
-import { captureScreen } from './capture';
 import { pressButton, test } from '../../test/e2e/helpers/fixtures';
+
+import { captureScreen } from './capture';
 
 test('welcome', async ({ openArtistApp }) => {
   const page = await openArtistApp();

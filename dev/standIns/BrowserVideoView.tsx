@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { localStreams } from './callDevices';
 import type { VideoViewProps } from '../../src/types/services/call';
+
+import { localStreams } from './callDevices';
 
 export function BrowserVideoView({
   stream,

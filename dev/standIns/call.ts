@@ -1,9 +1,10 @@
-import { BrowserVideoView } from './BrowserVideoView';
-import { browserCallDevices } from './callDevices';
-import { createFakeCallService } from './fakeCallService';
 import { createCallService } from '../../src/services/call/createCallService';
 import type { CallPlatform } from '../../src/types/services/call';
 import { FAKE_CALL_KEY } from '../callSettings';
+
+import { BrowserVideoView } from './BrowserVideoView';
+import { browserCallDevices } from './callDevices';
+import { createFakeCallService } from './fakeCallService';
 
 export function createPreviewCallPlatform(): CallPlatform {
   return {

@@ -1,6 +1,7 @@
-import { createPortraitStream } from './portraitCamera';
 import type { CallDevices } from '../../src/types/services/call';
 import { REAL_CAMERA_KEY } from '../callSettings';
+
+import { createPortraitStream } from './portraitCamera';
 
 /** A video element must not play the audio of these streams back to their speaker. */
 export const localStreams = new WeakSet<MediaStream>();

@@ -2,6 +2,7 @@ import type { PlatformServices } from '../../src/types/services/platform';
 import { getSystemTimeZone } from '../../src/utils/zonedTime';
 import { getPreviewApiUrl } from '../devApi';
 import { getStoragePrefix, type PreviewApp } from '../storageKeys';
+
 import { createPreviewCallPlatform } from './call';
 import { browserConnectivity } from './connectivity';
 import { createPreviewMediaPlatform } from './media';

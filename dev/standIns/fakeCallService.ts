@@ -1,8 +1,9 @@
-import { browserCallDevices } from './callDevices';
 import { createCallService } from '../../src/services/call/createCallService';
 import type { RoomConnection, RoomOptions } from '../../src/services/call/roomConnection';
 import type { CallDependencies, CallService } from '../../src/types/services/call';
 import { FAKE_DROP_CHANNEL, FAKE_REFUSAL_KEY } from '../callSettings';
+
+import { browserCallDevices } from './callDevices';
 
 const CONNECT_DELAY_MS = 500;
 const RECOVERY_DELAY_MS = 3000;

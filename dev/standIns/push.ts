@@ -1,7 +1,8 @@
-import { getDeniedPermissions } from './permissions';
 import { colors } from '../../src/config/colors';
 import { createPressBuffer } from '../../src/services/push/pressBuffer';
 import type { PushMessage, PushPlatform } from '../../src/types/services/push';
+
+import { getDeniedPermissions } from './permissions';
 
 const BANNER_DURATION_MS = 8000;
 // setTimeout fires at once for a longer delay.

@@ -15,9 +15,10 @@ import { fontSources } from '../config/typography';
 import { ServicesContext, useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 import { createAppServices } from '../services/createAppServices';
+import type { PlatformServices } from '../types/services/platform';
+
 import { ToastHost } from './overlays/ToastHost';
 import { ErrorBoundary } from './states/ErrorBoundary';
-import type { PlatformServices } from '../types/services/platform';
 
 interface AppProvidersProps {
   platform: PlatformServices;

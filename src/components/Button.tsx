@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { type ColorName, colors, tones } from '../config/colors';
+import { radii, sizes } from '../config/layout';
+
 import { ActionGradient } from './ActionGradient';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { type ColorName, colors, tones } from '../config/colors';
-import { radii, sizes } from '../config/layout';
 
 const VARIANTS = {
   primary: { background: colors.accent, foreground: 'onAccent' },

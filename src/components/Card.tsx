@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { colors } from '../config/colors';
 import { GUTTER, radii } from '../config/layout';
+
+import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   /** A screen reader treats a pressable card as one element, so it must hold no other control. */

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors } from '../config/colors';
+import { radii } from '../config/layout';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
-import { colors } from '../config/colors';
-import { radii } from '../config/layout';
 
 export interface Option<Value> {
   value: Value;

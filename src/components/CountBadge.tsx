@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from './AppText';
 import { colors } from '../config/colors';
 import { radii } from '../config/layout';
+
+import { AppText } from './AppText';
 
 const MAX_DISPLAYED_COUNT = 99;
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { type ColorName, colors } from '../config/colors';
+import { radii, sizes } from '../config/layout';
+
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { type ColorName, colors } from '../config/colors';
-import { radii, sizes } from '../config/layout';
 
 interface IconButtonProps extends Pick<TouchableProps, 'style'> {
   icon: IconName;

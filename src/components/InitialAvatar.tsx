@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { applyOpacity, getInitialColor } from '../config/colors';
 import { radii } from '../config/layout';
 import { getInitial } from '../utils/text';
+
+import { AppText } from './AppText';
 
 interface InitialAvatarProps {
   /** The user's id, which determines the color. */

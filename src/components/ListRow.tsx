@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '../config/colors';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
-import type { ColorName } from '../config/colors';
 
 interface ListRowProps {
   title: string;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { type Tone, tones } from '../config/colors';
+import { radii } from '../config/layout';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
-import { type Tone, tones } from '../config/colors';
-import { radii } from '../config/layout';
 
 interface NoticeProps {
   /** Renders nothing when empty. */

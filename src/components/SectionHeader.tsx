@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { sizes } from '../config/layout';
+
 import { AppText } from './AppText';
 import { Row } from './Stack';
-import { sizes } from '../config/layout';
 
 interface SectionHeaderProps {
   title: string;

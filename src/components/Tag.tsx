@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { type Tone, tones } from '../config/colors';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
-import { type Tone, tones } from '../config/colors';
 
 interface TagProps {
   label: string;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable, type TouchableProps } from './Touchable';
 import type { ColorName } from '../config/colors';
 import { sizes } from '../config/layout';
+
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface TextButtonProps extends Pick<TouchableProps, 'style' | 'aria-label'> {
   label: string;

@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from './useServices';
 import { SECOND_MS } from '../utils/duration';
+
+import { useServices } from './useServices';
 
 /**
  * Evaluates `select` with the server's time every second, and re-renders the caller only when the

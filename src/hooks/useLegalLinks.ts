@@ -1,8 +1,9 @@
 import { Linking } from 'react-native';
 
+import type { IconName } from '../components/Icon';
+
 import { useServices } from './useServices';
 import { useToast } from './useToast';
-import type { IconName } from '../components/Icon';
 
 export interface LegalLink {
   title: string;

@@ -1,10 +1,11 @@
 import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useSessionNote } from './queries/notes';
-import { useIsOnline } from './useIsOnline';
 import type { NoteDraft, NoteField } from '../services/notes/noteDraft';
 import type { NoteDraftStore } from '../services/notes/noteDraftStore';
+
+import { useSessionNote } from './queries/notes';
+import { useIsOnline } from './useIsOnline';
 
 export const NoteDraftContext = createContext<NoteDraftStore | null>(null);
 

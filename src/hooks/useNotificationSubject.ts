@@ -1,9 +1,10 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { useContext } from 'react';
 
-import { useMarkNotificationsRead } from './queries/notifications';
 import type { NotificationTarget } from '../types/services/push';
 import { resolveNotificationRoute } from '../utils/notificationRoute';
+
+import { useMarkNotificationsRead } from './queries/notifications';
 
 export interface NotificationSubject {
   isSubjectOpen(target: NotificationTarget): boolean;

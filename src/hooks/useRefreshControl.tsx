@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import { colors } from '../config/colors';
+
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
-import { colors } from '../config/colors';
 
 /** Returns a pull-to-refresh control whose spinner ignores background refetches. */
 export function useRefreshControl(

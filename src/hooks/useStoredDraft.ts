@@ -2,8 +2,9 @@
 // failure loses only the draft, so it is ignored.
 import { useEffect, useState } from 'react';
 
+import { createDraftStorage } from '../services/draftStorage';
+
 import { useServices } from './useServices';
-import { createDraftStorage } from '../services/notes/draftStorage';
 
 const SAVE_DELAY_MS = 300;
 

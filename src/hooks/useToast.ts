@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 
-import { useServices } from './useServices';
 import { type Toast, toastShown } from '../store/toastSlice';
+
+import { useServices } from './useServices';
 
 export function useToast(): (message: string, tone?: Toast['tone']) => void {
   const { store } = useServices();

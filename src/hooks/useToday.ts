@@ -1,5 +1,6 @@
 import type { CalendarDay } from '../utils/calendarDay';
 import { getCalendarDay } from '../utils/zonedTime';
+
 import { useTimeZone } from './queries/me';
 import { useCurrentTime } from './useCurrentTime';
 

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { buildTabOptions, CapsuleTabBar } from './CapsuleTabBar';
 import { usePendingRequests } from '../hooks/queries/bookings';
 import { RequestsScreen } from '../screens/bookings/RequestsScreen';
 import { ScheduleScreen } from '../screens/bookings/ScheduleScreen';
@@ -9,6 +8,8 @@ import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { ArtistTabRoutes } from '../types/routes';
+
+import { buildTabOptions, CapsuleTabBar } from './CapsuleTabBar';
 
 const Tab = createBottomTabNavigator<ArtistTabRoutes>();
 

@@ -1,12 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { buildTabOptions, CapsuleTabBar } from './CapsuleTabBar';
 import { DirectorAccountScreen } from '../screens/account/DirectorAccountScreen';
 import { ProsScreen } from '../screens/director/ProsScreen';
 import { QueueScreen } from '../screens/director/QueueScreen';
 import { SupportInboxScreen } from '../screens/support/SupportInboxScreen';
 import type { DirectorTabRoutes } from '../types/routes';
+
+import { buildTabOptions, CapsuleTabBar } from './CapsuleTabBar';
 
 const Tab = createBottomTabNavigator<DirectorTabRoutes>();
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { SignedInNavigator } from './SignedInNavigator';
-import { SignedOutNavigator } from './SignedOutNavigator';
 import { Button } from '../components/Button';
 import { Screen } from '../components/layout/Screen';
 import { EmptyState } from '../components/states/EmptyState';
 import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
+
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
 
 export function RootNavigator(): ReactElement | null {
   const { account } = useServices();

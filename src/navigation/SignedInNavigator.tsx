@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { NavigationRoot } from './NavigationRoot';
-import { NotificationListener } from './NotificationListener';
-import { SignedInStack } from './SignedInStack';
 import { Screen } from '../components/layout/Screen';
 import { ScrollContent } from '../components/layout/ScrollContent';
 import { NoteDraftProvider } from '../components/notes/NoteDraftProvider';
@@ -14,6 +11,10 @@ import { UploadProvider } from '../components/uploads/UploadProvider';
 import { MeContext, useMeQuery } from '../hooks/queries/me';
 import { useServices } from '../hooks/useServices';
 import { TimeZonePrompt } from '../screens/profile/TimeZonePrompt';
+
+import { NavigationRoot } from './NavigationRoot';
+import { NotificationListener } from './NotificationListener';
+import { SignedInStack } from './SignedInStack';
 
 export function SignedInNavigator(): ReactElement {
   const { account } = useServices();

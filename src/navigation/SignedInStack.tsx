@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { ArtistTabs } from './ArtistTabs';
-import { DirectorTabs } from './DirectorTabs';
-import { resolveEntryRoute } from './resolveEntryRoute';
-import { Stack, STACK_OPTIONS } from './stack';
 import { useMe } from '../hooks/queries/me';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
@@ -29,6 +25,11 @@ import { DirectorTicketScreen } from '../screens/support/DirectorTicketScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';
+
+import { ArtistTabs } from './ArtistTabs';
+import { DirectorTabs } from './DirectorTabs';
+import { resolveEntryRoute } from './resolveEntryRoute';
+import { Stack, STACK_OPTIONS } from './stack';
 
 /** Registers only the screens that the user's role and status may open. */
 export function SignedInStack(): ReactElement {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { NavigationRoot } from './NavigationRoot';
-import { Stack, STACK_OPTIONS } from './stack';
 import { GuidelinesScreen } from '../screens/account/GuidelinesScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+
+import { NavigationRoot } from './NavigationRoot';
+import { Stack, STACK_OPTIONS } from './stack';
 
 export function SignedOutNavigator(): ReactElement {
   return (

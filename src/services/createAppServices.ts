@@ -6,6 +6,7 @@ import { toastShown } from '../store/toastSlice';
 import type { PlatformServices } from '../types/services/platform';
 import type { PushService } from '../types/services/push';
 import { SECOND_MS } from '../utils/duration';
+
 import { type AccountManager, createAccountManager } from './account/accountManager';
 import { createTokenManager, type TokenManager } from './account/tokenManager';
 import { createCachePersistence } from './cache/cachePersistence';

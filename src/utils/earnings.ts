@@ -1,5 +1,6 @@
-import { formatMoney } from './money';
 import type { Currency, CurrencyTotal, EarningsMonth } from '../generated';
+
+import { formatMoney } from './money';
 
 export function countBookings(totals: CurrencyTotal[]): number {
   return totals.reduce((count, total) => count + total.bookingCount, 0);

@@ -14,3 +14,7 @@ export function splitProductList(text: string): string[] {
   const products = text.split(separator).map(product => product.trim());
   return [...new Set(products.filter(Boolean))];
 }
+
+export function describeGoal(goalNote: string): string {
+  return goalNote || 'Private tutorial';
+}

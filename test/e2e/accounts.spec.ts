@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { TEST_PASSWORD } from '../../dev/testAccounts';
+
 import {
   createArtist,
   createBooking,
@@ -9,7 +11,6 @@ import {
   devApi,
 } from './helpers/backend';
 import { expect, openTab, pressButton, test } from './helpers/fixtures';
-import { TEST_PASSWORD } from '../../dev/testAccounts';
 
 /** Screens below the current one stay in the page, hidden. */
 function getField(page: Page, label: string) {

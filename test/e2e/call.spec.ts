@@ -1,3 +1,6 @@
+import { FAKE_CALL_KEY, FAKE_DROP_CHANNEL, FAKE_REFUSAL_KEY } from '../../dev/callSettings';
+import { DENIED_PERMISSIONS_KEY } from '../../dev/storageKeys';
+
 import { createArtist, createBooking, createClientUser, createUserApi } from './helpers/backend';
 import {
   advanceRoomTime,
@@ -10,8 +13,6 @@ import {
   startCall,
 } from './helpers/call';
 import { expect, openTab, pressButton, test } from './helpers/fixtures';
-import { FAKE_CALL_KEY, FAKE_DROP_CHANNEL, FAKE_REFUSAL_KEY } from '../../dev/callSettings';
-import { DENIED_PERMISSIONS_KEY } from '../../dev/storageKeys';
 
 test.describe.configure({ timeout: 180_000 });
 

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { TEST_PASSWORD } from '../../dev/testAccounts';
+import { MINUTE_MS } from '../../src/utils/duration';
+
 import { createArtist, createClientUser, createUserApi } from './helpers/backend';
 import { advanceRoomTime, expectRemoteFrames } from './helpers/call';
 import { findQueueCard } from './helpers/director';
 import { expect, openTab, pressButton, test } from './helpers/fixtures';
 import { getLookPaths, pickFiles } from './helpers/images';
-import { TEST_PASSWORD } from '../../dev/testAccounts';
-import { MINUTE_MS } from '../../src/utils/duration';
 
 async function signUp(page: Page, email: string) {
   await pressButton(page, 'Apply as an artist');

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_MS } from '../../src/utils/duration';
+
 import {
   createArtist,
   createBooking,
@@ -8,7 +10,6 @@ import {
   type TestUser,
 } from './helpers/backend';
 import { expect, pressButton, test } from './helpers/fixtures';
-import { DAY_MS } from '../../src/utils/duration';
 
 function getBanner(page: Page, text: string) {
   return page.getByRole('status', { name: 'Notification' }).filter({ hasText: text });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { getStoragePrefix } from '../../dev/storageKeys';
+
 import { createArtist, createBooking, createClientUser, createUserApi } from './helpers/backend';
 import { API_URL } from './helpers/environment';
 import { expect, openTab, pressButton, test } from './helpers/fixtures';
-import { getStoragePrefix } from '../../dev/storageKeys';
 
 const getNotesField = (page: Page) => page.getByRole('textbox', { name: 'Private notes' });
 const getProductsField = (page: Page) =>

@@ -1,10 +1,11 @@
 import { createElement } from 'react';
 import { View } from 'react-native';
 
-import { FakePeerConnection, FakeStream } from './webRtc';
 import { createCallService } from '../../src/services/call/createCallService';
 import type { CallDependencies, CallDevices, VideoViewProps } from '../../src/types/services/call';
 import { createEmitter } from '../../src/utils/emitter';
+
+import { FakePeerConnection, FakeStream } from './webRtc';
 
 function FakeVideoView(props: VideoViewProps) {
   return createElement(View, { testID: 'video', ...props });

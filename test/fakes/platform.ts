@@ -1,11 +1,12 @@
+import type { PermissionName } from '../../src/types/services/device';
+import type { PlatformServices } from '../../src/types/services/platform';
+import { createEmitter } from '../../src/utils/emitter';
+
 import { createFakeCallPlatform } from './call';
 import { createFakeMediaPlatform } from './media';
 import { createFakePushPlatform } from './push';
 import { API_URL } from './server/routing';
 import { FakeSocket } from './socket';
-import type { PermissionName } from '../../src/types/services/device';
-import type { PlatformServices } from '../../src/types/services/platform';
-import { createEmitter } from '../../src/utils/emitter';
 
 export function createMemoryStorage() {
   const entries = new Map<string, string>();

@@ -1,5 +1,5 @@
+import { createDraftStorage } from '../../src/services/draftStorage';
 import { ApiError } from '../../src/services/http/apiError';
-import { createDraftStorage } from '../../src/services/notes/draftStorage';
 import { createNoteDraftStore } from '../../src/services/notes/noteDraftStore';
 import { createMemoryStorage } from '../fakes/platform';
 

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PortfolioViewer } from './PortfolioViewer';
 import { radii } from '../../config/layout';
 import type { PortfolioItem } from '../../generated';
 import { Picture } from '../Picture';
 import { Column, Row } from '../Stack';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 import { Touchable } from '../Touchable';
+
+import { PortfolioViewer } from './PortfolioViewer';
 
 const MIN_ASPECT_RATIO = 0.6;
 const MAX_ASPECT_RATIO = 1.5;

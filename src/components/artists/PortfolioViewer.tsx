@@ -4,7 +4,6 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useViewerGestures } from './useViewerGestures';
 import { colors } from '../../config/colors';
 import { GUTTER } from '../../config/layout';
 import type { PortfolioItem } from '../../generated';
@@ -13,6 +12,8 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Picture } from '../Picture';
 import { Row } from '../Stack';
+
+import { useViewerGestures } from './useViewerGestures';
 
 interface PortfolioViewerProps {
   images: PortfolioItem[];

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { SOCIAL_PLATFORMS } from './labels';
 import type { SocialHandle, SocialPlatform } from '../../generated';
 import { useToast } from '../../hooks/useToast';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
+
+import { SOCIAL_PLATFORMS } from './labels';
 
 const PROFILE_URL_PREFIXES: Record<SocialPlatform, string> = {
   instagram: 'https://www.instagram.com/',

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { SPECIALTY_LABELS } from './labels';
 import type { Specialty } from '../../generated';
 import { Tag } from '../Tag';
+
+import { SPECIALTY_LABELS } from './labels';
 
 /** One tag per specialty, for a wrapping Row. */
 export function SpecialtyTags({ specialties }: { specialties: Specialty[] }): ReactNode {

@@ -7,13 +7,14 @@ import type { ArtistBooking } from '../../generated';
 import { useTimeZone } from '../../hooks/queries/me';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getRoomState, STATUS_APPEARANCE } from '../../utils/bookingStatus';
-import { formatCount } from '../../utils/text';
+import { describeGoal, formatCount } from '../../utils/text';
 import { formatTime } from '../../utils/zonedTime';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CountBadge } from '../CountBadge';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+
 import { BookingStatusTag } from './BookingStatusTag';
 import { JoinButton } from './JoinButton';
 
@@ -56,7 +57,7 @@ export function BookingRow({ booking }: { booking: ArtistBooking }): ReactElemen
             <CountBadge count={booking.unreadCount} />
           </Row>
           <AppText variant="secondary" numberOfLines={1}>
-            {booking.goalNote || 'Private tutorial'}
+            {describeGoal(booking.goalNote)}
           </AppText>
           {isNarrow && status && <Row style={styles.statusBelow}>{status}</Row>}
         </Column>

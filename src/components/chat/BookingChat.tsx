@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { MessageThread } from './MessageThread';
 import type { ArtistBooking, BookingStatus, ClientBooking } from '../../generated';
 import {
   type ChatRoutes,
@@ -11,6 +10,8 @@ import {
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getDisplayStatus } from '../../utils/bookingStatus';
 import { EmptyState } from '../states/EmptyState';
+
+import { MessageThread } from './MessageThread';
 
 const READ_ONLY_NOTICES: Partial<Record<BookingStatus, string>> = {
   declined: 'This request was declined, so the chat is read-only.',

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { BookingChat } from './BookingChat';
 import type { ArtistBooking } from '../../generated';
 import { useTimeZone } from '../../hooks/queries/me';
 import { ARTIST_CHAT_ROUTES } from '../../hooks/queries/messages';
+
+import { BookingChat } from './BookingChat';
 
 interface ChatThreadProps {
   booking: ArtistBooking;

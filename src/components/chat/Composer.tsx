@@ -1,6 +1,5 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, type Ref, useContext } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { type ReactElement, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { colors } from '../../config/colors';
 import { radii, sizes } from '../../config/layout';
@@ -8,8 +7,8 @@ import { fonts, MAX_FONT_SCALE } from '../../config/typography';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ActionGradient } from '../ActionGradient';
 import { AppText } from '../AppText';
+import { SheetAwareInput } from '../form/SheetAwareInput';
 import { Icon } from '../Icon';
-import { IsInSheetContext } from '../overlays/IsInSheetContext';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
@@ -26,10 +25,6 @@ interface ComposerProps {
 
 export function Composer(props: ComposerProps): ReactElement {
   const { label, value, onChangeText, onSend, inputRef } = props;
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = (
-    useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as typeof TextInput;
   const characterCount = [...value.trim()].length;
   const isTooLong = characterCount > MAX_CHARACTER_COUNT;
   const canSend = useIsOnline() && characterCount > 0 && !isTooLong;
@@ -42,7 +37,7 @@ export function Composer(props: ComposerProps): ReactElement {
         </AppText>
       )}
       <Row style={styles.row}>
-        <Input
+        <SheetAwareInput
           ref={inputRef}
           multiline
           aria-label={label}

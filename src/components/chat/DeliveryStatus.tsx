@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { TextButton } from '../TextButton';
+
 import type { ThreadMessage } from './threadMessage';
 
 interface DeliveryStatusProps {

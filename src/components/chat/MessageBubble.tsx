@@ -5,6 +5,7 @@ import { colors, tones } from '../../config/colors';
 import { splitTextAtSpans } from '../../utils/textSpans';
 import { ActionGradient } from '../ActionGradient';
 import { AppText } from '../AppText';
+
 import type { ThreadMessage } from './threadMessage';
 
 const RADIUS = 20;

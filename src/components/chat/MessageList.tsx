@@ -8,6 +8,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getCalendarDay } from '../../utils/zonedTime';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';
+
 import { formatSeparator, type ThreadMessage } from './threadMessage';
 
 // A new message scrolls into view only when the list is within this distance of its end.

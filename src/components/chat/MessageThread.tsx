@@ -2,18 +2,19 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type FlatList, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
-import { Composer } from './Composer';
-import { DeliveryStatus } from './DeliveryStatus';
-import { MessageBubble } from './MessageBubble';
-import { MessageList } from './MessageList';
-import { buildUnsentThreadMessage, type ThreadMessage } from './threadMessage';
-import { useMessageDraft } from './useMessageDraft';
 import { GUTTER } from '../../config/layout';
 import type { Outbox } from '../../hooks/queries/outbox';
 import { Notice } from '../Notice';
 import { Column } from '../Stack';
 import { QueryFallback } from '../states/QueryFallback';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
+
+import { Composer } from './Composer';
+import { DeliveryStatus } from './DeliveryStatus';
+import { MessageBubble } from './MessageBubble';
+import { MessageList } from './MessageList';
+import { buildUnsentThreadMessage, type ThreadMessage } from './threadMessage';
+import { useMessageDraft } from './useMessageDraft';
 
 interface MessageThreadProps {
   /** Identifies the saved draft. */

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from '../../config/colors';
 import { IconButton } from '../IconButton';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField(props: TextFieldProps): ReactElement {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TextField } from './TextField';
 import { colors } from '../../config/colors';
 import { IconButton } from '../IconButton';
+
+import { TextField } from './TextField';
 
 const MAX_SEARCH_LENGTH = 100;
 

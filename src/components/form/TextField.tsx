@@ -1,14 +1,14 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '../../config/colors';
 import { radii, sizes } from '../../config/layout';
 import { fonts, MAX_FONT_SCALE } from '../../config/typography';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
-import { IsInSheetContext } from '../overlays/IsInSheetContext';
 import { Column, Row } from '../Stack';
+
+import { SheetAwareInput } from './SheetAwareInput';
 
 // A press on the label focuses the input.
 const LABEL_HIT_SLOP = { top: 24 };
@@ -28,10 +28,6 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, error, hint, icon, trailing, characterLimit, style, ...inputProps } = props;
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = (
-    useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as typeof TextInput;
   const hasLabelAbove = props.value !== '' || props.placeholder !== undefined;
   // Code points, as the server counts them.
   const characterCount = [...props.value].length;
@@ -49,7 +45,7 @@ export function TextField(props: TextFieldProps): ReactElement {
               {label}
             </AppText>
           )}
-          <Input
+          <SheetAwareInput
             aria-label={label}
             accessibilityHint={error ?? hint}
             placeholder={label}

@@ -3,10 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CaptionedText } from './CaptionedText';
-import { KitChecklist } from './KitChecklist';
-import { PrivateNotesEditor } from './PrivateNotesEditor';
-import { ProductsEditor } from './ProductsEditor';
 import { colors } from '../../config/colors';
 import { GUTTER } from '../../config/layout';
 import type { ArtistBooking } from '../../generated';
@@ -22,7 +18,12 @@ import { IsInSheetContext } from '../overlays/IsInSheetContext';
 import { sheetAppearance } from '../overlays/Sheet';
 import { Column, Row } from '../Stack';
 
-export const CALL_NOTES_SHEET_HEIGHT_RATIO = 0.56;
+import { CaptionedText } from './CaptionedText';
+import { KitChecklist } from './KitChecklist';
+import { PrivateNotesEditor } from './PrivateNotesEditor';
+import { ProductsEditor } from './ProductsEditor';
+
+const CALL_NOTES_SHEET_HEIGHT_RATIO = 0.56;
 
 type NotesTab = 'kit' | 'notes' | 'chat';
 

@@ -4,6 +4,7 @@ import type { NoteFieldState } from '../../hooks/useNoteField';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Row } from '../Stack';
+
 import { CaptionedText } from './CaptionedText';
 
 /** Asks what to keep when the server holds a text that the draft was not based on. */

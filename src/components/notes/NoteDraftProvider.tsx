@@ -5,7 +5,7 @@ import { NoteDraftContext } from '../../hooks/useNoteField';
 import { useServices } from '../../hooks/useServices';
 import { useStoreState } from '../../hooks/useStoreState';
 import { refetchChangedQueries } from '../../services/cache/createQueryClient';
-import { createDraftStorage } from '../../services/notes/draftStorage';
+import { createDraftStorage } from '../../services/draftStorage';
 import { createNoteDraftStore } from '../../services/notes/noteDraftStore';
 
 /** Holds the signed-in account's note drafts, which outlive the screens that edit them. */

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NoteConflictCard } from './NoteConflictCard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { NoteFieldState } from '../../hooks/useNoteField';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
+
+import { NoteConflictCard } from './NoteConflictCard';
 
 const CHARACTER_LIMIT = 2000;
 

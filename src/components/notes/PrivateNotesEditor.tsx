@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { CaptionedText } from './CaptionedText';
-import { NoteTextField } from './NoteTextField';
 import { useSessionNote } from '../../hooks/queries/notes';
 import { useNoteField } from '../../hooks/useNoteField';
+
+import { CaptionedText } from './CaptionedText';
+import { NoteTextField } from './NoteTextField';
 
 export function PrivateNotesEditor({ bookingId }: { bookingId: string }): ReactElement {
   const field = useNoteField(bookingId, 'privateNotes');

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { NoteTextField } from './NoteTextField';
 import { useSessionNote } from '../../hooks/queries/notes';
 import { useNoteField } from '../../hooks/useNoteField';
 import { addProducts, hasProduct, listProductLines } from '../../utils/productLines';
 import { Chip } from '../Chip';
 import { Row } from '../Stack';
+
+import { NoteTextField } from './NoteTextField';
 
 export function ProductsEditor({ bookingId }: { bookingId: string }): ReactElement {
   const field = useNoteField(bookingId, 'recommendedProducts');

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CaptionedText } from './CaptionedText';
 import type { ArtistBooking } from '../../generated';
 import { useSessionNote } from '../../hooks/queries/notes';
 import { useNoteField } from '../../hooks/useNoteField';
@@ -11,6 +10,8 @@ import { Notice } from '../Notice';
 import { SectionHeader } from '../SectionHeader';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 import { TextButton } from '../TextButton';
+
+import { CaptionedText } from './CaptionedText';
 
 /** A booking's private notes and products, unsaved drafts included. */
 export function SessionNoteSection({ booking }: { booking: ArtistBooking }): ReactElement {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
+
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface SheetAction {

@@ -5,6 +5,7 @@ import { AppText } from '../AppText';
 import type { Option } from '../Chip';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ChoiceSheetProps<Value> extends Omit<SheetProps, 'children'> {

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { ChipGroup } from '../Chip';
 import { TextField } from '../form/TextField';
 import { Notice } from '../Notice';
+
 import { Sheet, type SheetProps } from './Sheet';
 
 const REQUIRED_SCHEMA = object({ reason: string().trim().required('Add a reason.') });

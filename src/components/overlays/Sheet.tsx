@@ -15,6 +15,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
+
 import { IsInSheetContext } from './IsInSheetContext';
 
 export interface SheetProps {

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { moveItem } from './gridLayout';
 import type { PortfolioItem } from '../../generated';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { IconName } from '../Icon';
 import { ActionSheet, type SheetAction } from '../overlays/ActionSheet';
+
+import { moveItem } from './gridLayout';
 
 interface ImageActionSheetProps {
   images: PortfolioItem[];

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { looks } from '../../assets/looks';
 import { applyOpacity, colors } from '../../config/colors';
@@ -35,17 +35,12 @@ const BAD_EXAMPLES: Example[] = [
 export function PhotoGuide({ caption }: { caption: string }): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
 
-  function openGuide(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
   return (
     <Row style={styles.line}>
       <AppText variant="caption" style={styles.caption}>
         {caption}
       </AppText>
-      <TextButton label="Photo guide" onPress={openGuide} />
+      <TextButton label="Photo guide" onPress={() => setIsVisible(true)} />
       <Sheet isVisible={isVisible} title="Photo guide" onClose={() => setIsVisible(false)}>
         <ExampleRow title="Do" examples={GOOD_EXAMPLES} isGood />
         <ExampleRow title="Don't" examples={BAD_EXAMPLES} isGood={false} />

@@ -1,10 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useGridLayout } from './gridLayout';
-import { ImageActionSheet } from './ImageActionSheet';
-import { PhotoGuide } from './PhotoGuide';
-import { SortableImages } from './SortableImages';
 import type { PortfolioItem } from '../../generated';
 import {
   MAX_PORTFOLIO_SIZE,
@@ -23,6 +19,11 @@ import { UploadMessages } from '../uploads/UploadMessages';
 import { UploadOverlay } from '../uploads/UploadOverlay';
 import { useUploadQueue } from '../uploads/UploadProvider';
 import { useImageUploads } from '../uploads/useImageUploads';
+
+import { useGridLayout } from './gridLayout';
+import { ImageActionSheet } from './ImageActionSheet';
+import { PhotoGuide } from './PhotoGuide';
+import { SortableImages } from './SortableImages';
 
 /** The portfolio's grid, for a ScrollContent. Every change is saved at once. */
 export function PortfolioEditor({ images }: { images: PortfolioItem[] }): ReactElement {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useGridLayout } from './gridLayout';
 import { radii } from '../../config/layout';
 import { Row } from '../Stack';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
+
+import { useGridLayout } from './gridLayout';
 
 export function PortfolioEditorSkeleton(): ReactElement {
   const { tileSize } = useGridLayout();

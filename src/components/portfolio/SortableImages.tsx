@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DRAG_DELAY_MS, DraggableTile } from './DraggableTile';
-import { type GridLayout, moveItem } from './gridLayout';
 import { colors } from '../../config/colors';
 import { radii } from '../../config/layout';
 import type { PortfolioItem } from '../../generated';
@@ -11,6 +9,9 @@ import { useServices } from '../../hooks/useServices';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { ImageTile } from '../uploads/ImageTile';
+
+import { DRAG_DELAY_MS, DraggableTile } from './DraggableTile';
+import { type GridLayout, moveItem } from './gridLayout';
 
 interface SortableImagesProps {
   images: PortfolioItem[];

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { Currency } from '../../generated';
 import { maskPrice } from '../../utils/price';
@@ -27,11 +26,6 @@ export function PriceField(props: PriceFieldProps): ReactElement {
   const { value, error, onChangeText, currency, onCurrencyChange } = props;
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
 
-  function openCurrencySheet(): void {
-    Keyboard.dismiss();
-    setIsChoosingCurrency(true);
-  }
-
   return (
     <>
       <TextField
@@ -41,7 +35,9 @@ export function PriceField(props: PriceFieldProps): ReactElement {
         value={value}
         error={error}
         onChangeText={text => onChangeText(maskPrice(text))}
-        trailing={<Chip label={currency} icon="chevron-down" onPress={openCurrencySheet} />}
+        trailing={
+          <Chip label={currency} icon="chevron-down" onPress={() => setIsChoosingCurrency(true)} />
+        }
       />
       <ChoiceSheet
         isVisible={isChoosingCurrency}

@@ -1,14 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-import { AvatarField } from './AvatarField';
-import { PriceField } from './PriceField';
-import {
-  buildProfileUpdate,
-  describeInvalidFields,
-  PROFILE_SCHEMA,
-  type ProfileValues,
-} from './profileValues';
-import { TimeZoneField } from './TimeZoneField';
 import type { Specialty } from '../../generated';
 import { useUpdateProfile } from '../../hooks/queries/profile';
 import { useForm } from '../../hooks/useForm';
@@ -23,6 +14,16 @@ import { Notice } from '../Notice';
 import { DiscardChangesGuard } from '../overlays/DiscardChangesGuard';
 import { SectionHeader } from '../SectionHeader';
 import { Row } from '../Stack';
+
+import { AvatarField } from './AvatarField';
+import { PriceField } from './PriceField';
+import {
+  buildProfileUpdate,
+  describeInvalidFields,
+  PROFILE_SCHEMA,
+  type ProfileValues,
+} from './profileValues';
+import { TimeZoneField } from './TimeZoneField';
 
 const SPECIALTIES = Object.keys(SPECIALTY_LABELS) as Specialty[];
 const SESSION_LENGTH_OPTIONS = [30, 45, 60].map(value => ({ value, label: `${value} min` }));

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { Button } from '../Button';
 import { Screen } from '../layout/Screen';
+
 import { EmptyState } from './EmptyState';
 
 interface ErrorBoundaryProps {

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
+import { ScrollContent } from '../layout/ScrollContent';
+
 import { QueryFallback } from './QueryFallback';
 import { CardSkeleton } from './Skeleton';
-import { ScrollContent } from '../layout/ScrollContent';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { describeError } from '../../services/http/apiError';
 import { Button } from '../Button';
+
 import { EmptyState } from './EmptyState';
 
 interface QueryFallbackProps {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Column } from '../Stack';
+
 import { AddImageTile, ImageTile } from './ImageTile';
 import { UploadMessages } from './UploadMessages';
 import { UploadOverlay } from './UploadOverlay';
 import type { ScreenshotUpload } from './useScreenshotUpload';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { Column } from '../Stack';
 
 export function ScreenshotField({ screenshot }: { screenshot: ScreenshotUpload }): ReactElement {
   const { uri, unfinishedUpload, isPermissionDenied, pickImage, removeImage } = screenshot;

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { ProgressBar } from './ProgressBar';
-import { describeUploads } from './uploadText';
 import { colors } from '../../config/colors';
 import { GUTTER, radii, sizes } from '../../config/layout';
 import type { ArtistStatus } from '../../generated';
@@ -17,6 +15,9 @@ import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 import { Column } from '../Stack';
 import { Touchable } from '../Touchable';
+
+import { ProgressBar } from './ProgressBar';
+import { describeUploads } from './uploadText';
 
 type UploadRoute = 'Application' | 'ProfileSetup' | 'EditPortfolio' | 'EditProfile';
 type UploadRoutes = Partial<Record<UploadKind, UploadRoute>>;

@@ -24,7 +24,7 @@ export function UploadMessages({ uploads, isPermissionDenied }: UploadMessagesPr
             message="Blush Hour can't see your photos. Allow access in Settings to add pictures."
           />
           <Button
-            label="Open settings"
+            label="Open Settings"
             variant="secondary"
             isCompact
             onPress={permissions.openSettings}

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar } from './ProgressBar';
-import { useUploadQueue } from './UploadProvider';
 import { applyOpacity, colors } from '../../config/colors';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Upload } from '../../store/uploadSlice';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+
+import { ProgressBar } from './ProgressBar';
+import { useUploadQueue } from './UploadProvider';
 
 interface UploadOverlayProps {
   upload: Upload;

@@ -2,12 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { useUploadQueue } from './UploadProvider';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../hooks/useServices';
 import { useStoreState } from '../../hooks/useStoreState';
 import { useToast } from '../../hooks/useToast';
 import { type Upload, uploadDisplayChanged, type UploadKind } from '../../store/uploadSlice';
+
+import { useUploadQueue } from './UploadProvider';
 
 interface ImageUploads {
   /** The unfinished uploads of this kind. */

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { useUploadQueue } from './UploadProvider';
-import { useImageUploads } from './useImageUploads';
 import type { FinishedUpload } from '../../services/upload/uploadQueue';
 import type { Upload } from '../../store/uploadSlice';
+
+import { useUploadQueue } from './UploadProvider';
+import { useImageUploads } from './useImageUploads';
 
 export interface ScreenshotUpload<Body = unknown> {
   /** The local file, from the moment it is picked. */

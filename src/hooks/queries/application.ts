@@ -5,9 +5,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { ME_QUERY_KEY, useMe } from './me';
 import type { ArtistApplication, OwnArtist, SocialHandleInput } from '../../generated';
 import { useServices } from '../useServices';
+
+import { ME_QUERY_KEY, useMe } from './me';
 
 const APPLICATION_QUERY_KEY = ['ownApplication'];
 

@@ -1,6 +1,7 @@
 import { hashKey, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
 
 import type { ArtistBooking, Home, ListBookingsData } from '../../generated';
+
 import type { Page } from './paging';
 
 export type BookingFilter = Omit<NonNullable<ListBookingsData['query']>, 'cursor'>;

@@ -9,6 +9,7 @@ import {
 import type { ArtistBooking, DayCount } from '../../generated';
 import type { MutationMeta, QueryMeta } from '../../types/queryMeta';
 import { useServices } from '../useServices';
+
 import {
   type BookingFilter,
   bookingKeys,

@@ -17,6 +17,7 @@ import type {
 } from '../../generated';
 import { MINUTE_MS } from '../../utils/duration';
 import { useServices } from '../useServices';
+
 import { getPagingOptions, type PagedQuery } from './paging';
 
 const PAGE_SIZE = 30;

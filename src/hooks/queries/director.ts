@@ -18,6 +18,7 @@ import type {
 } from '../../generated';
 import type { QueryMeta } from '../../types/queryMeta';
 import { useServices } from '../useServices';
+
 import { getPagingOptions, type PagedQuery } from './paging';
 
 const directorKeys = {

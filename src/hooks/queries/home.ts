@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import type { Home } from '../../generated';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
+
 import { bookingKeys } from './bookingCache';
 
 /** The key omits the date, so that the cache also serves a start on a later day. */

@@ -10,6 +10,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import type { ChatMessage, ChatMessagePage } from '../../generated';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
+
 import { type Outbox, useOutbox } from './outbox';
 import { getPagingOptions } from './paging';
 

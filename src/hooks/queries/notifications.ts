@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack
 
 import type { NotificationFilter, UserNotification } from '../../generated';
 import { useServices } from '../useServices';
+
 import { getPagingOptions, type PagedQuery } from './paging';
 
 export function useNotifications(): PagedQuery<UserNotification> {

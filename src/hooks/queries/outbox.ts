@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import type { ChangedResource } from '../../generated';
 import { createUniqueId } from '../../utils/uniqueId';
 import { useServices } from '../useServices';
+
 import type { Page } from './paging';
 
 export interface OutgoingMessage {

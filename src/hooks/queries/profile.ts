@@ -1,9 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { ME_QUERY_KEY } from './me';
 import type { OwnArtist, PreferencesUpdate, ProfileUpdate } from '../../generated';
 import type { MutationMeta } from '../../types/queryMeta';
 import { useServices } from '../useServices';
+
+import { ME_QUERY_KEY } from './me';
 
 function useMeMutation<Variables>(
   sendRequest: (variables: Variables) => Promise<{ data: OwnArtist }>,

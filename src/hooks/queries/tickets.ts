@@ -11,6 +11,7 @@ import type { Ticket, TicketReply, TicketRequest, TicketStatus } from '../../gen
 import type { QueryMeta } from '../../types/queryMeta';
 import { createUniqueId } from '../../utils/uniqueId';
 import { useServices } from '../useServices';
+
 import { useMe } from './me';
 import { type Outbox, useOutbox } from './outbox';
 import { getPagingOptions, type PagedQuery } from './paging';

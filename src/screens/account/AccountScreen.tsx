@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AccountSummary } from './AccountSummary';
 import { AccountLinks } from '../../components/account/AccountLinks';
 import { Card } from '../../components/Card';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
@@ -9,6 +8,8 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/ListRow';
 import { NotificationPermissionRow } from '../../components/notifications/NotificationPermissionRow';
 import type { ScreenProps } from '../../types/routes';
+
+import { AccountSummary } from './AccountSummary';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   return (

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { object, string } from 'yup';
 
-import { type Point, PointList } from './PointList';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -16,6 +14,8 @@ import { useForm } from '../../hooks/useForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+
+import { type Point, PointList } from './PointList';
 
 const SCHEMA = object({ password: string().required('Enter your password.') });
 
@@ -64,7 +64,6 @@ export function DeleteAccountScreen(): ReactElement {
 
   function askForConfirmation(): void {
     if (form.values.password) {
-      Keyboard.dismiss();
       setIsConfirming(true);
     } else {
       // An empty form fails validation, which shows the field's error.

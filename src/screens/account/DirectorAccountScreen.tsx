@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AccountSummary } from './AccountSummary';
 import { AccountLinks } from '../../components/account/AccountLinks';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TitleHeader } from '../../components/layout/TitleHeader';
+
+import { AccountSummary } from './AccountSummary';
 
 export function DirectorAccountScreen(): ReactElement {
   return (

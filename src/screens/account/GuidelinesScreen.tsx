@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { type Point, PointList } from './PointList';
 import { AppText } from '../../components/AppText';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+
+import { type Point, PointList } from './PointList';
 
 const GUIDELINES: Point[] = [
   {

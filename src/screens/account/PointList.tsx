@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconCircle } from '../../components/account/IconCircle';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import type { Tone } from '../../config/colors';
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
-import { AuthForm } from './AuthForm';
-import { EMAIL_RULE } from './credentialRules';
 import { EmailField } from '../../components/form/EmailField';
 import { TextButton } from '../../components/TextButton';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types/routes';
+
+import { AuthForm } from './AuthForm';
+import { EMAIL_RULE } from './credentialRules';
 
 const SCHEMA = object({ email: EMAIL_RULE });
 

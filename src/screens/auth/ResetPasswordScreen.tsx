@@ -2,9 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
 
-import { AuthForm } from './AuthForm';
-import { NEW_PASSWORD_HINT, NEW_PASSWORD_RULE } from './credentialRules';
-import { useSignIn } from './useSignIn';
 import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
 import { TextButton } from '../../components/TextButton';
@@ -13,6 +10,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/routes';
+
+import { AuthForm } from './AuthForm';
+import { NEW_PASSWORD_HINT, NEW_PASSWORD_RULE } from './credentialRules';
+import { useSignIn } from './useSignIn';
 
 const SCHEMA = object({
   code: string().trim().required('Enter the code from the e-mail.'),

@@ -2,9 +2,6 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { boolean, object } from 'yup';
 
-import { AuthForm } from './AuthForm';
-import { CheckboxRow } from './CheckboxRow';
-import { EMAIL_RULE, NEW_PASSWORD_HINT, NEW_PASSWORD_RULE } from './credentialRules';
 import { Card } from '../../components/Card';
 import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -15,6 +12,10 @@ import { useForm } from '../../hooks/useForm';
 import { useLegalLinks } from '../../hooks/useLegalLinks';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types/routes';
+
+import { AuthForm } from './AuthForm';
+import { CheckboxRow } from './CheckboxRow';
+import { EMAIL_RULE, NEW_PASSWORD_HINT, NEW_PASSWORD_RULE } from './credentialRules';
 
 const SCHEMA = object({
   email: EMAIL_RULE,

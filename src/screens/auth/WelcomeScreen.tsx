@@ -3,9 +3,6 @@ import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { object, string } from 'yup';
 
-import { PortraitCollage } from './PortraitCollage';
-import { useSignIn } from './useSignIn';
-import { Wordmark } from './Wordmark';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/form/EmailField';
@@ -18,13 +15,18 @@ import { useHomeBarInset } from '../../hooks/useBottomInset';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../types/routes';
 
+import { EMAIL_RULE } from './credentialRules';
+import { PortraitCollage } from './PortraitCollage';
+import { useSignIn } from './useSignIn';
+import { Wordmark } from './Wordmark';
+
 const FORM_HEIGHT = 410;
 const MIN_COLLAGE_HEIGHT = 150;
 // Keeps the Sign in button visible above the keyboard.
 const KEYBOARD_CLEARANCE = 140;
 
 const SCHEMA = object({
-  email: string().trim().required('Enter your e-mail.'),
+  email: EMAIL_RULE,
   password: string().required('Enter your password.'),
 });
 

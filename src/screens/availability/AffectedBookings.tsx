@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import type { DayRange } from './dateExceptions';
 import { BookingStatusTag } from '../../components/bookings/BookingStatusTag';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +9,8 @@ import { useBookings } from '../../hooks/queries/bookings';
 import { useTimeZone } from '../../hooks/queries/me';
 import { shiftDay } from '../../utils/calendarDay';
 import { formatDateTime, getDayStart } from '../../utils/zonedTime';
+
+import type { DayRange } from './dateExceptions';
 
 const PREVIEW_COUNT = 2;
 

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { BookingRules } from './BookingRules';
-import { DateExceptionList } from './DateExceptionList';
-import { useEditorSheet } from './useEditorSheet';
-import { WeeklyHoursForm, type WeeklyHoursTarget } from './WeeklyHoursForm';
-import { WeeklyHoursSection } from './WeeklyHoursSection';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { Screen } from '../../components/layout/Screen';
@@ -14,6 +9,12 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useAvailability } from '../../hooks/queries/availability';
 import { useIsOnline } from '../../hooks/useIsOnline';
+
+import { BookingRules } from './BookingRules';
+import { DateExceptionList } from './DateExceptionList';
+import { useEditorSheet } from './useEditorSheet';
+import { WeeklyHoursForm, type WeeklyHoursTarget } from './WeeklyHoursForm';
+import { WeeklyHoursSection } from './WeeklyHoursSection';
 
 export function AvailabilityScreen(): ReactElement {
   const query = useAvailability();

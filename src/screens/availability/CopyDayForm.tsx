@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import type { AvailabilityRow } from '../../hooks/queries/availability';
+
 import { EditorActions } from './EditorActions';
 import { formatRange } from './timeRange';
 import { WeekdayPicker } from './WeekdayPicker';
 import { copyDayHours, getDayHours, WEEKDAYS } from './weeklyHours';
-import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
-import type { AvailabilityRow } from '../../hooks/queries/availability';
 
 interface CopyDayFormProps {
   rows: AvailabilityRow[];

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '../../components/AppText';
+import { ChipGroup } from '../../components/Chip';
+
 import { AffectedBookings } from './AffectedBookings';
 import {
   addDateException,
@@ -13,8 +16,6 @@ import { DayRangeCalendar } from './DayRangeCalendar';
 import { EditorActions } from './EditorActions';
 import { ALL_DAY, DEFAULT_HOURS, isValidRange, type TimeRange } from './timeRange';
 import { TimeRangeFields } from './TimeRangeFields';
-import { AppText } from '../../components/AppText';
-import { ChipGroup } from '../../components/Chip';
 
 const KIND_OPTIONS = [
   { value: 'blockedDay', label: 'Away all day' },

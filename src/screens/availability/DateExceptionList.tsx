@@ -1,13 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { DateExceptionForm } from './DateExceptionForm';
-import {
-  type DateException,
-  describeExceptionHours,
-  formatDayRange,
-  listDateExceptions,
-} from './dateExceptions';
-import { useEditorSheet } from './useEditorSheet';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -17,6 +9,15 @@ import { TextButton } from '../../components/TextButton';
 import type { AvailabilityRow } from '../../hooks/queries/availability';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
+
+import { DateExceptionForm } from './DateExceptionForm';
+import {
+  type DateException,
+  describeExceptionHours,
+  formatDayRange,
+  listDateExceptions,
+} from './dateExceptions';
+import { useEditorSheet } from './useEditorSheet';
 
 export function DateExceptionList({ rows }: { rows: AvailabilityRow[] }): ReactElement {
   const isOnline = useIsOnline();

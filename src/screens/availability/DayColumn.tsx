@@ -1,6 +1,12 @@
 import { type ReactElement, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { ActionGradient } from '../../components/ActionGradient';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { colors } from '../../config/colors';
+import { sizes } from '../../config/layout';
+
 import {
   DEFAULT_HOURS,
   formatRange,
@@ -9,11 +15,6 @@ import {
   type TimeRange,
 } from './timeRange';
 import type { WeeklyBlock } from './weeklyHours';
-import { ActionGradient } from '../../components/ActionGradient';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
-import { colors } from '../../config/colors';
-import { sizes } from '../../config/layout';
 
 export const HOUR_HEIGHT = 24;
 const NEW_BLOCK_MINUTES = 120;

@@ -2,9 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
-import { CalendarCell } from './CalendarCell';
-import { type DayRange, listDays } from './dateExceptions';
-import { WEEKDAYS } from './weeklyHours';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
@@ -17,6 +14,10 @@ import { type CalendarDay, formatDay, shiftDay } from '../../utils/calendarDay';
 import { getMonthStart } from '../../utils/calendarMonth';
 import { formatCount } from '../../utils/text';
 import { getDayStart } from '../../utils/zonedTime';
+
+import { CalendarCell } from './CalendarCell';
+import { type DayRange, listDays } from './dateExceptions';
+import { WEEKDAYS } from './weeklyHours';
 
 const SELECTABLE_DAY_COUNT = 365;
 const THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 0 };

@@ -1,6 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { colors } from '../../config/colors';
+import { radii, sizes } from '../../config/layout';
+
 import { ChoiceCell } from './ChoiceCell';
 import {
   formatHour,
@@ -9,13 +17,6 @@ import {
   MINUTES_PER_DAY,
   type TimeRange,
 } from './timeRange';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { Column, Row } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
-import { colors } from '../../config/colors';
-import { radii, sizes } from '../../config/layout';
 
 const FIELDS = [
   { name: 'startMinute', label: 'From' },

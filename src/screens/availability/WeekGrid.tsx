@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DayColumn, type DayColumnProps, HOUR_HEIGHT } from './DayColumn';
-import { formatHour } from './timeRange';
-import { getDayHours, listWeekHours, WEEKDAYS } from './weeklyHours';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
 import type { AvailabilityRow } from '../../hooks/queries/availability';
+
+import { DayColumn, type DayColumnProps, HOUR_HEIGHT } from './DayColumn';
+import { formatHour } from './timeRange';
+import { getDayHours, listWeekHours, WEEKDAYS } from './weeklyHours';
 
 const TICK_HOURS = 3;
 const TICK_MINUTES = TICK_HOURS * 60;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { ChoiceCell } from './ChoiceCell';
-import { WEEKDAYS } from './weeklyHours';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Stack';
+
+import { ChoiceCell } from './ChoiceCell';
+import { WEEKDAYS } from './weeklyHours';
 
 // In a narrower window, 7 columns in a sheet are each smaller than a touch target.
 const MIN_SINGLE_ROW_WIDTH = 348;

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
+import { Notice } from '../../components/Notice';
+import type { AvailabilityRow } from '../../hooks/queries/availability';
+import { useMe } from '../../hooks/queries/me';
+
 import { EditorActions } from './EditorActions';
 import { DEFAULT_HOURS, isValidRange, type TimeRange } from './timeRange';
 import { TimeRangeFields } from './TimeRangeFields';
 import { WeekdayPicker } from './WeekdayPicker';
 import { addWeeklyHours, removeWeeklyBlock, type WeeklyBlock } from './weeklyHours';
-import { Notice } from '../../components/Notice';
-import type { AvailabilityRow } from '../../hooks/queries/availability';
-import { useMe } from '../../hooks/queries/me';
 
 export interface WeeklyHoursTarget {
   block: WeeklyBlock;

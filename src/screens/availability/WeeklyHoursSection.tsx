@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CopyDayForm } from './CopyDayForm';
-import { useEditorSheet } from './useEditorSheet';
-import { WeekGrid } from './WeekGrid';
-import { listWeekHours } from './weeklyHours';
-import type { WeeklyHoursTarget } from './WeeklyHoursForm';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -16,6 +11,12 @@ import { useMe } from '../../hooks/queries/me';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatCount } from '../../utils/text';
 import { formatTimeZone } from '../../utils/zonedTime';
+
+import { CopyDayForm } from './CopyDayForm';
+import { useEditorSheet } from './useEditorSheet';
+import { WeekGrid } from './WeekGrid';
+import { listWeekHours } from './weeklyHours';
+import type { WeeklyHoursTarget } from './WeeklyHoursForm';
 
 interface WeeklyHoursSectionProps {
   rows: AvailabilityRow[];

@@ -1,8 +1,9 @@
 import { differenceInCalendarDays, getDay, parseISO } from 'date-fns';
 
-import { ALL_DAY, formatRange, isSameRange, type TimeRange } from './timeRange';
 import type { AvailabilityRow } from '../../hooks/queries/availability';
 import { type CalendarDay, formatDay, shiftDay } from '../../utils/calendarDay';
+
+import { ALL_DAY, formatRange, isSameRange, type TimeRange } from './timeRange';
 
 /** Both ends are included. */
 export interface DayRange {

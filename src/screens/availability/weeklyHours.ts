@@ -1,5 +1,6 @@
-import { mergeRanges, subtractRange, type TimeRange } from './timeRange';
 import type { AvailabilityRow } from '../../hooks/queries/availability';
+
+import { mergeRanges, subtractRange, type TimeRange } from './timeRange';
 
 /** In display order. `weekday` 0 is Sunday. */
 export const WEEKDAYS = [

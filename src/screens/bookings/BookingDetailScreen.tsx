@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BookingSummary } from './BookingSummary';
-import { describeClash } from './bookingText';
-import { CancelBookingRow } from './CancelBookingRow';
-import { RequestActions } from './RequestActions';
 import { AppText } from '../../components/AppText';
 import { BookingBrief } from '../../components/bookings/BookingBrief';
 import { JoinButton } from '../../components/bookings/JoinButton';
@@ -26,6 +22,11 @@ import type { ScreenProps } from '../../types/routes';
 import { describeOutcome } from '../../utils/bookingOutcome';
 import { getDisplayStatus, getRoomState } from '../../utils/bookingStatus';
 import { formatTime } from '../../utils/zonedTime';
+
+import { BookingSummary } from './BookingSummary';
+import { describeClash } from './bookingText';
+import { CancelBookingRow } from './CancelBookingRow';
+import { RequestActions } from './RequestActions';
 
 export function BookingDetailScreen({
   navigation,

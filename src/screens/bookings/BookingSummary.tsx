@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeClientHistory } from './bookingText';
-import { ExpiryTag } from './ExpiryTag';
 import { AppText } from '../../components/AppText';
 import { BookingStatusTag } from '../../components/bookings/BookingStatusTag';
 import { Card } from '../../components/Card';
@@ -19,6 +17,9 @@ import {
   formatTimeZone,
   isSupportedTimeZone,
 } from '../../utils/zonedTime';
+
+import { describeClientHistory } from './bookingText';
+import { ExpiryTag } from './ExpiryTag';
 
 export function BookingSummary({ booking }: { booking: ArtistBooking }): ReactElement {
   const timeZone = useTimeZone();

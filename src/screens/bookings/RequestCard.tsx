@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
-import { describeClash, describeClientHistory } from './bookingText';
-import { ExpiryTag } from './ExpiryTag';
-import { RequestActions } from './RequestActions';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CountBadge } from '../../components/CountBadge';
@@ -19,6 +16,10 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getDisplayStatus } from '../../utils/bookingStatus';
 import { formatMoney } from '../../utils/money';
 import { formatDate, formatTimeRange } from '../../utils/zonedTime';
+
+import { describeClash, describeClientHistory } from './bookingText';
+import { ExpiryTag } from './ExpiryTag';
+import { RequestActions } from './RequestActions';
 
 export function RequestCard({ booking }: { booking: ArtistBooking }): ReactElement {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { RequestCard } from './RequestCard';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -13,6 +12,8 @@ import { CardSkeleton } from '../../components/states/Skeleton';
 import { useBookings, usePendingRequests } from '../../hooks/queries/bookings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { DAY_MS } from '../../utils/duration';
+
+import { RequestCard } from './RequestCard';
 
 const EXPIRED_VISIBILITY_MS = 7 * DAY_MS;
 

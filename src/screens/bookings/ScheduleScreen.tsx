@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type SchedulePeriod, useScheduleEntries } from './useScheduleEntries';
-import { WeekStrip } from './WeekStrip';
 import { AppText } from '../../components/AppText';
 import { BookingRow } from '../../components/bookings/BookingRow';
 import { Button } from '../../components/Button';
@@ -20,6 +18,9 @@ import { useTimeZone } from '../../hooks/queries/me';
 import { useToday } from '../../hooks/useToday';
 import { type CalendarDay, formatRelativeDay } from '../../utils/calendarDay';
 import { formatTimeZone } from '../../utils/zonedTime';
+
+import { type SchedulePeriod, useScheduleEntries } from './useScheduleEntries';
+import { WeekStrip } from './WeekStrip';
 
 const PERIOD_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },

@@ -2,6 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { CallNotesSheet } from '../../components/notes/CallNotesSheet';
+import type { ArtistBooking } from '../../generated';
+import type { ScreenProps } from '../../types/routes';
+import { NO_ZOOM, type VideoFit } from '../../utils/videoGeometry';
+
 import { CallBanner } from './CallBanner';
 import { CallControl, CallControls } from './CallControls';
 import { CallHeader } from './CallHeader';
@@ -13,10 +18,6 @@ import { VideoStage } from './VideoStage';
 import { getLocalSource, getRemoteSource, hasRemoteVideo } from './VideoTile';
 import { VideoTools } from './VideoTools';
 import { WaitingPanel } from './WaitingPanel';
-import { CallNotesSheet } from '../../components/notes/CallNotesSheet';
-import type { ArtistBooking } from '../../generated';
-import type { ScreenProps } from '../../types/routes';
-import { NO_ZOOM, type VideoFit } from '../../utils/videoGeometry';
 
 /** What one finger does, and whose video is large. */
 type StageMode = 'watching' | 'drawing' | 'swapped';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import type { CallProps } from './useCall';
 import { AppText } from '../../components/AppText';
 import { CountBadge } from '../../components/CountBadge';
 import { Icon, type IconName } from '../../components/Icon';
@@ -11,6 +10,8 @@ import { callColors } from '../../config/callColors';
 import { colors } from '../../config/colors';
 import { radii } from '../../config/layout';
 import { useToast } from '../../hooks/useToast';
+
+import type { CallProps } from './useCall';
 
 const APPEARANCES = {
   normal: { background: colors.raised, foreground: 'text' },

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CallBanner } from './CallBanner';
-import { CallTimer, type CallTimes, TimeWarning } from './CallTimer';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import type { ColorName } from '../../config/colors';
 import type { CallState, ConnectionQuality } from '../../types/services/call';
+
+import { CallBanner } from './CallBanner';
+import { CallTimer, type CallTimes, TimeWarning } from './CallTimer';
 
 interface Indicator {
   icon: IconName;

@@ -1,9 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { ActiveCall } from './ActiveCall';
-import { CallEnded } from './CallEnded';
-import { Prejoin } from './Prejoin';
-import { useCall } from './useCall';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { Screen } from '../../components/layout/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
@@ -13,6 +9,11 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../types/routes';
 import { getRoomState } from '../../utils/bookingStatus';
+
+import { ActiveCall } from './ActiveCall';
+import { CallEnded } from './CallEnded';
+import { Prejoin } from './Prejoin';
+import { useCall } from './useCall';
 
 export function CallScreen({ route }: ScreenProps<'Call'>): ReactElement {
   const query = useBooking(route.params.bookingId);

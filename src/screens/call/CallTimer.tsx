@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CallBanner } from './CallBanner';
 import { AppText } from '../../components/AppText';
 import { callColors } from '../../config/callColors';
 import { colors } from '../../config/colors';
@@ -10,6 +9,8 @@ import type { ArtistBooking } from '../../generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
 import { formatDuration, formatTimer, MINUTE_MS, SECOND_MS } from '../../utils/duration';
+
+import { CallBanner } from './CallBanner';
 
 const WARNING_PERIOD_MS = 5 * MINUTE_MS;
 const WARNING_DISPLAY_MS = 15 * SECOND_MS;

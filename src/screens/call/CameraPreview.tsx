@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CallControls } from './CallControls';
-import type { CallProps } from './useCall';
-import { getLocalSource, VideoTile } from './VideoTile';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/states/EmptyState';
 import { colors } from '../../config/colors';
 import { radii } from '../../config/layout';
 import { useServices } from '../../hooks/useServices';
+
+import { CallControls } from './CallControls';
+import type { CallProps } from './useCall';
+import { getLocalSource, VideoTile } from './VideoTile';
 
 const MIN_HEIGHT = 280;
 

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { CameraPreview } from './CameraPreview';
-import { useCall } from './useCall';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
@@ -9,6 +7,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/ListRow';
 import type { ScreenProps } from '../../types/routes';
+
+import { CameraPreview } from './CameraPreview';
+import { useCall } from './useCall';
 
 const TIPS = [
   { icon: 'white-balance-sunny', title: 'Face a window', subtitle: 'Daylight shows true colors.' },

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { CameraPreview } from './CameraPreview';
-import type { CallProps } from './useCall';
 import { AppText } from '../../components/AppText';
 import { BookingBrief } from '../../components/bookings/BookingBrief';
 import { Button } from '../../components/Button';
@@ -19,6 +17,9 @@ import { useServices } from '../../hooks/useServices';
 import { describeError } from '../../services/http/apiError';
 import { getRoomState } from '../../utils/bookingStatus';
 import { formatTime, formatTimeRange } from '../../utils/zonedTime';
+
+import { CameraPreview } from './CameraPreview';
+import type { CallProps } from './useCall';
 
 export function Prejoin({
   call,

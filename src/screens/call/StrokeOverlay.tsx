@@ -9,10 +9,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { type Stroke, STROKE_FADE_MS, STROKE_HOLD_MS, useStrokes } from './useStrokes';
 import { colors } from '../../config/colors';
 import type { CallService } from '../../types/services/call';
 import { type Size, toVideoPoint } from '../../utils/videoGeometry';
+
+import { type Stroke, STROKE_FADE_MS, STROKE_HOLD_MS, useStrokes } from './useStrokes';
 
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 

@@ -3,12 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useViewSize } from './useViewSize';
-import { type VideoSource, VideoTile } from './VideoTile';
 import { callColors } from '../../config/callColors';
 import { colors } from '../../config/colors';
 import { radii, sizes } from '../../config/layout';
 import { clampValue } from '../../utils/videoGeometry';
+
+import { useViewSize } from './useViewSize';
+import { type VideoSource, VideoTile } from './VideoTile';
 
 const WIDTH_RATIO = 0.265;
 const ASPECT_RATIO = 0.7;

@@ -3,9 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { StrokeOverlay } from './StrokeOverlay';
-import { useViewSize } from './useViewSize';
-import { type VideoSource, VideoTile } from './VideoTile';
 import type { CallService } from '../../types/services/call';
 import {
   clampZoom,
@@ -18,6 +15,10 @@ import {
   type VideoFit,
   type Zoom,
 } from '../../utils/videoGeometry';
+
+import { StrokeOverlay } from './StrokeOverlay';
+import { useViewSize } from './useViewSize';
+import { type VideoSource, VideoTile } from './VideoTile';
 
 const PORTRAIT_FRAME: Size = { width: 720, height: 1280 };
 

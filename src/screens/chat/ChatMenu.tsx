@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { BlockClientDialog } from '../../components/clients/BlockClientDialog';
 import { IconButton } from '../../components/IconButton';
@@ -15,14 +14,9 @@ export function ChatMenu({ booking }: { booking: ArtistBooking }): ReactElement 
   const [isBlockDialogVisible, setIsBlockDialogVisible] = useState(false);
   const params = { bookingId: booking.id };
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsMenuVisible(true);
-  }
-
   return (
     <>
-      <IconButton icon="dots-horizontal" label="More" onPress={openMenu} />
+      <IconButton icon="dots-horizontal" label="More" onPress={() => setIsMenuVisible(true)} />
       <ActionSheet
         isVisible={isMenuVisible}
         title={booking.clientFirstName}

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { ChatMenu } from './ChatMenu';
-import { ChatTitle } from './ChatTitle';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChatThread } from '../../components/chat/ChatThread';
@@ -16,6 +14,9 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { GUTTER } from '../../config/layout';
 import { useBooking } from '../../hooks/queries/bookings';
 import type { ScreenProps } from '../../types/routes';
+
+import { ChatMenu } from './ChatMenu';
+import { ChatTitle } from './ChatTitle';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const query = useBooking(route.params.bookingId);

@@ -3,7 +3,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SkinToneScale } from './SkinToneScale';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { AudienceCaption } from '../../components/notes/AudienceCaption';
@@ -14,6 +13,8 @@ import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Tag } from '../../components/Tag';
 import { SKIN_TYPES, UNDERTONES } from '../../config/beautyProfile';
 import type { BeautyProfile } from '../../generated';
+
+import { SkinToneScale } from './SkinToneScale';
 
 interface BeautyProfileSectionProps {
   clientId: string;

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { BlockedClientRow } from './BlockedClientRow';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Sheet } from '../../components/overlays/Sheet';
 import { TextButton } from '../../components/TextButton';
 import { useBlockedClients } from '../../hooks/queries/clients';
+
+import { BlockedClientRow } from './BlockedClientRow';
 
 /** Opens the list of blocked people, some of whom only sent a request and so have no record. */
 export function BlockedClientsButton(): ReactElement {

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BeautyProfileSection } from './BeautyProfileSection';
-import { BlockedClientRow } from './BlockedClientRow';
-import { ClientActions } from './ClientActions';
-import { ClientOverview } from './ClientOverview';
-import { HistoryCard } from './HistoryCard';
-import { NextSessionCard } from './NextSessionCard';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
@@ -18,6 +12,13 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useBeautyProfile, useClientDetail, useClientHistory } from '../../hooks/queries/clients';
 import type { ScreenProps } from '../../types/routes';
+
+import { BeautyProfileSection } from './BeautyProfileSection';
+import { BlockedClientRow } from './BlockedClientRow';
+import { ClientActions } from './ClientActions';
+import { ClientOverview } from './ClientOverview';
+import { HistoryCard } from './HistoryCard';
+import { NextSessionCard } from './NextSessionCard';
 
 export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): ReactElement {
   const { clientId } = route.params;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useShortDate } from './useShortDate';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { InitialAvatar } from '../../components/InitialAvatar';
@@ -11,6 +10,8 @@ import { useMe } from '../../hooks/queries/me';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatMoney } from '../../utils/money';
 import { formatDate, formatTime, isSupportedTimeZone } from '../../utils/zonedTime';
+
+import { useShortDate } from './useShortDate';
 
 const MAX_DISPLAY_NAME_LENGTH = 16;
 

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
-import { SkinTonePicker } from './SkinToneScale';
-import { findChanges, type ProfileDraft, useProfileDraft } from './useProfileDraft';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
@@ -20,6 +18,9 @@ import { useForm } from '../../hooks/useForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../types/routes';
 
+import { SkinTonePicker } from './SkinToneScale';
+import { findChanges, type ProfileDraft, useProfileDraft } from './useProfileDraft';
+
 export function ClientProfileEditorScreen({
   route,
 }: ScreenProps<'ClientProfileEditor'>): ReactElement {
@@ -29,19 +30,21 @@ export function ClientProfileEditorScreen({
   return (
     <Screen header={<NavigationHeader title="Beauty profile" />}>
       <QueryContent query={query}>
-        {profile => draft && <ProfileForm clientId={clientId} profile={profile} draft={draft} />}
+        {profile =>
+          draft && <BeautyProfileForm clientId={clientId} profile={profile} draft={draft} />
+        }
       </QueryContent>
     </Screen>
   );
 }
 
-interface ProfileFormProps {
+interface BeautyProfileFormProps {
   clientId: string;
   profile: BeautyProfile;
   draft: ProfileDraft;
 }
 
-function ProfileForm({ clientId, profile, draft }: ProfileFormProps): ReactElement {
+function BeautyProfileForm({ clientId, profile, draft }: BeautyProfileFormProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const update = useUpdateBeautyProfile(clientId);

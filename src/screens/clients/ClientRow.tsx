@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useShortDate } from './useShortDate';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { InitialAvatar } from '../../components/InitialAvatar';
@@ -10,6 +9,8 @@ import { Column, Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import type { ClientSummary } from '../../generated';
 import { formatCount } from '../../utils/text';
+
+import { useShortDate } from './useShortDate';
 
 export function ClientRow({ client }: { client: ClientSummary }): ReactElement {
   const navigation = useNavigation();

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BlockedClientsButton } from './BlockedClientsButton';
-import { ClientRow } from './ClientRow';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
 import { SearchField } from '../../components/form/SearchField';
@@ -18,6 +16,9 @@ import { GUTTER } from '../../config/layout';
 import type { ClientSort } from '../../generated';
 import { useClients } from '../../hooks/queries/clients';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+import { BlockedClientsButton } from './BlockedClientsButton';
+import { ClientRow } from './ClientRow';
 
 const SORT_OPTIONS = [
   { value: 'recent', label: 'Recent' },

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useShortDate } from './useShortDate';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,6 +10,9 @@ import { Tag } from '../../components/Tag';
 import type { ClientHistoryEntry } from '../../generated';
 import { STATUS_APPEARANCE } from '../../utils/bookingStatus';
 import { listProductLines } from '../../utils/productLines';
+import { describeGoal } from '../../utils/text';
+
+import { useShortDate } from './useShortDate';
 
 /** One past session. Long texts are shortened; Booking detail shows them in full. */
 export function HistoryCard({ entry }: { entry: ClientHistoryEntry }): ReactElement {
@@ -25,7 +27,7 @@ export function HistoryCard({ entry }: { entry: ClientHistoryEntry }): ReactElem
     >
       <Row gap={12} style={styles.topAligned}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.flexible}>
-          {entry.goalNote || 'Private tutorial'}
+          {describeGoal(entry.goalNote)}
         </AppText>
         <AppText variant="caption" style={styles.date}>
           {formatShortDate(entry.startAt)}

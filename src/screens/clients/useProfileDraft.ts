@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { BeautyProfile } from '../../generated';
 import { useServices } from '../../hooks/useServices';
 import { useStoreState } from '../../hooks/useStoreState';
-import { createDraftStorage } from '../../services/notes/draftStorage';
+import { createDraftStorage } from '../../services/draftStorage';
 
 export type ProfileChanges = Partial<BeautyProfile>;
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { REASON_CHARACTER_LIMIT } from './reviewText';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { ReasonSheet } from '../../components/overlays/ReasonSheet';
@@ -17,6 +16,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { ApiError } from '../../services/http/apiError';
+
+import { REASON_CHARACTER_LIMIT } from './reviewText';
 
 const REJECTION_SUGGESTIONS = [
   'Photos too dark',

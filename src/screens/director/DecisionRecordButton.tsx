@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { IconCircle } from '../../components/account/IconCircle';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { IconCircle } from '../../components/IconCircle';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Column, Row } from '../../components/Stack';
 import { QueryFallback } from '../../components/states/QueryFallback';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RosterCard } from './RosterCard';
 import { Button } from '../../components/Button';
 import { ChipGroup, type Option } from '../../components/Chip';
 import { SearchField } from '../../components/form/SearchField';
@@ -16,6 +15,8 @@ import { GUTTER } from '../../config/layout';
 import type { RosterFilter } from '../../generated';
 import { useRoster } from '../../hooks/queries/director';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+import { RosterCard } from './RosterCard';
 
 const FILTER_OPTIONS: Option<RosterFilter>[] = [
   { value: 'all', label: 'All' },

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ArtistSummaryRow } from './ArtistSummaryRow';
-import { formatWaitingTime } from './reviewText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Picture } from '../../components/Picture';
@@ -13,6 +11,9 @@ import { colors } from '../../config/colors';
 import { radii } from '../../config/layout';
 import type { PortfolioItem, QueuedApplication } from '../../generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+
+import { ArtistSummaryRow } from './ArtistSummaryRow';
+import { formatWaitingTime } from './reviewText';
 
 const THUMBNAIL_COUNT = 3;
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { QueueCard } from './QueueCard';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -10,6 +9,8 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { CardSkeleton } from '../../components/states/Skeleton';
 import { Tag } from '../../components/Tag';
 import { useApplicationQueue } from '../../hooks/queries/director';
+
+import { QueueCard } from './QueueCard';
 
 export function QueueScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { formatWaitingTime } from './reviewText';
 import { AppText } from '../../components/AppText';
 import { ArtistAvatar } from '../../components/artists/ArtistAvatar';
 import { formatSessionOffer } from '../../components/artists/labels';
@@ -11,6 +10,8 @@ import type { ArtistReview } from '../../generated';
 import { useTimeZone } from '../../hooks/queries/me';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDate } from '../../utils/zonedTime';
+
+import { formatWaitingTime } from './reviewText';
 
 function describeStatus(artist: ArtistReview, timeZone: string, now: number): string {
   const [application] = artist.applications;

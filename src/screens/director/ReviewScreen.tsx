@@ -1,12 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { DecisionActions } from './DecisionActions';
-import { DecisionRecordButton } from './DecisionRecordButton';
-import { FlagList } from './FlagList';
-import { ReviewNotices } from './ReviewNotices';
-import { ReviewProfile } from './ReviewProfile';
-import { findOpenApplication } from './reviewText';
-import { SuspensionActions } from './SuspensionActions';
 import {
   PortfolioGallery,
   PortfolioGallerySkeleton,
@@ -22,6 +15,14 @@ import { radii } from '../../config/layout';
 import type { ArtistReview } from '../../generated';
 import { useArtistReview } from '../../hooks/queries/director';
 import type { ScreenProps } from '../../types/routes';
+
+import { DecisionActions } from './DecisionActions';
+import { DecisionRecordButton } from './DecisionRecordButton';
+import { FlagList } from './FlagList';
+import { ReviewNotices } from './ReviewNotices';
+import { ReviewProfile } from './ReviewProfile';
+import { findOpenApplication } from './reviewText';
+import { SuspensionActions } from './SuspensionActions';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { artistId } = route.params;

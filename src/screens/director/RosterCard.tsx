@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ArtistSummaryRow } from './ArtistSummaryRow';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import type { RosterEntry } from '../../generated';
 import { formatCount } from '../../utils/text';
+
+import { ArtistSummaryRow } from './ArtistSummaryRow';
 
 type TagProps = ComponentProps<typeof Tag>;
 

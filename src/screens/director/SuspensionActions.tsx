@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { REASON_CHARACTER_LIMIT } from './reviewText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
@@ -9,6 +8,8 @@ import type { ArtistReview } from '../../generated';
 import { useReinstateArtist, useSuspendArtist } from '../../hooks/queries/director';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
+
+import { REASON_CHARACTER_LIMIT } from './reviewText';
 
 const SUSPENSION_SUGGESTIONS = [
   'Late cancellations',

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EarningsChart } from './EarningsChart';
-import { TaughtSessionRow } from './TaughtSessionRow';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PagedList } from '../../components/layout/PagedList';
@@ -17,6 +15,9 @@ import { useMe } from '../../hooks/queries/me';
 import { type CalendarDay, formatDay } from '../../utils/calendarDay';
 import { countBookings, formatTotals } from '../../utils/earnings';
 import { formatCount } from '../../utils/text';
+
+import { EarningsChart } from './EarningsChart';
+import { TaughtSessionRow } from './TaughtSessionRow';
 
 interface EarningsContentProps {
   earnings: Earnings;

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { EarningsContent } from './EarningsContent';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { Screen } from '../../components/layout/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
@@ -9,6 +8,8 @@ import { useEarnings } from '../../hooks/queries/earnings';
 import { useToday } from '../../hooks/useToday';
 import type { CalendarDay } from '../../utils/calendarDay';
 import { getMonthStart } from '../../utils/calendarMonth';
+
+import { EarningsContent } from './EarningsContent';
 
 export function EarningsScreen(): ReactElement {
   const currentMonth = getMonthStart(useToday());

@@ -2,14 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EarningsCard } from './EarningsCard';
-import { GreetingHeader } from './GreetingHeader';
-import { NextSessionCard } from './NextSessionCard';
-import { NoSessionCard } from './NoSessionCard';
-import { RequestsCard } from './RequestsCard';
-import { SetupChecklist } from './SetupChecklist';
-import { UnreadThreads } from './UnreadThreads';
-import { useAgenda } from './useAgenda';
 import { AppText } from '../../components/AppText';
 import { BookingRow } from '../../components/bookings/BookingRow';
 import { Card } from '../../components/Card';
@@ -23,6 +15,15 @@ import { TextButton } from '../../components/TextButton';
 import { radii } from '../../config/layout';
 import type { Home } from '../../generated';
 import { useHome } from '../../hooks/queries/home';
+
+import { EarningsCard } from './EarningsCard';
+import { GreetingHeader } from './GreetingHeader';
+import { NextSessionCard } from './NextSessionCard';
+import { NoSessionCard } from './NoSessionCard';
+import { RequestsCard } from './RequestsCard';
+import { SetupChecklist } from './SetupChecklist';
+import { UnreadThreads } from './UnreadThreads';
+import { useAgenda } from './useAgenda';
 
 export function HomeScreen(): ReactElement {
   const query = useHome();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HeroCard } from './HeroCard';
 import { AppText } from '../../components/AppText';
 import { JoinButton } from '../../components/bookings/JoinButton';
 import { IconButton } from '../../components/IconButton';
@@ -17,7 +16,10 @@ import { useToday } from '../../hooks/useToday';
 import { getRoomState } from '../../utils/bookingStatus';
 import { formatRelativeDay } from '../../utils/calendarDay';
 import { formatDuration } from '../../utils/duration';
+import { describeGoal } from '../../utils/text';
 import { formatTime, formatTimeRange, getCalendarDay } from '../../utils/zonedTime';
+
+import { HeroCard } from './HeroCard';
 
 export function NextSessionCard({ booking }: { booking: ArtistBooking }): ReactElement {
   const navigation = useNavigation();
@@ -28,7 +30,7 @@ export function NextSessionCard({ booking }: { booking: ArtistBooking }): ReactE
   const timeRange = formatTimeRange(booking.startAt, booking.endAt, timeZone);
   const time = day === today ? timeRange : `${formatRelativeDay(day, today)}, ${timeRange}`;
   const hasUnreadMessages = booking.unreadCount > 0;
-  const goal = booking.goalNote || 'Private tutorial';
+  const goal = describeGoal(booking.goalNote);
 
   return (
     <HeroCard>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { HeroCard } from './HeroCard';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Stack';
 import { useMe } from '../../hooks/queries/me';
+
+import { HeroCard } from './HeroCard';
 
 const CONTENT = {
   paused: {

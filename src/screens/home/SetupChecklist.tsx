@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useCameraTestStep } from './useCameraTestStep';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+
+import { useCameraTestStep } from './useCameraTestStep';
 
 /** The first steps of a newly approved artist. It disappears when all are done. */
 export function SetupChecklist({ hasOpenHours }: { hasOpenHours: boolean }): ReactElement | null {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from '../../components/account/IconCircle';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Stack';
 import { colors, type Tone } from '../../config/colors';
 import { radii } from '../../config/layout';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { NotificationRow } from './NotificationRow';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
@@ -20,6 +19,8 @@ import { useNotificationSubject } from '../../hooks/useNotificationSubject';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDay } from '../../utils/calendarDay';
 import { getCalendarDay } from '../../utils/zonedTime';
+
+import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen(): ReactElement {
   const query = useNotifications();

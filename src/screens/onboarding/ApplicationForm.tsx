@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { StepIntroduction } from './OnboardingHeader';
-import { SocialHandleFields } from './SocialHandleFields';
-import { useApplicationForm } from './useApplicationForm';
 import { AppText } from '../../components/AppText';
 import { ArtistAvatar } from '../../components/artists/ArtistAvatar';
 import { formatSessionOffer } from '../../components/artists/labels';
@@ -19,6 +16,10 @@ import { useMe } from '../../hooks/queries/me';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDraftAutosave } from '../../hooks/useStoredDraft';
 import { useStoreState } from '../../hooks/useStoreState';
+
+import { StepIntroduction } from './OnboardingHeader';
+import { SocialHandleFields } from './SocialHandleFields';
+import { useApplicationForm } from './useApplicationForm';
 
 interface ApplicationFormProps {
   images: PortfolioItem[];

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { ApplicationForm } from './ApplicationForm';
-import { OnboardingHeader } from './OnboardingHeader';
 import { Screen } from '../../components/layout/Screen';
 import { PortfolioEditorSkeleton } from '../../components/portfolio/PortfolioEditorSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
@@ -10,6 +8,9 @@ import { useLatestApplication } from '../../hooks/queries/application';
 import { useMe } from '../../hooks/queries/me';
 import { usePortfolio } from '../../hooks/queries/portfolio';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
+
+import { ApplicationForm } from './ApplicationForm';
+import { OnboardingHeader } from './OnboardingHeader';
 
 const FIRST_HANDLES: SocialHandle[] = [{ platform: 'instagram', handle: '' }];
 

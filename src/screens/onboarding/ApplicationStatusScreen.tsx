@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ApplicationTimeline } from './ApplicationTimeline';
-import { OnboardingHeader } from './OnboardingHeader';
-import { PortfolioFan } from './PortfolioFan';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,6 +15,10 @@ import type { ApplicationStatus, ArtistApplication } from '../../generated';
 import { useLatestApplication } from '../../hooks/queries/application';
 import { useMe } from '../../hooks/queries/me';
 import type { ScreenProps } from '../../types/routes';
+
+import { ApplicationTimeline } from './ApplicationTimeline';
+import { OnboardingHeader } from './OnboardingHeader';
+import { PortfolioFan } from './PortfolioFan';
 
 const WAITING_MESSAGE = "We'll tell you here and by e-mail as soon as there's a decision.";
 const STATUS_TEXTS: Record<

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { OnboardingHeader, StepIntroduction } from './OnboardingHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ProfileForm } from '../../components/profile/ProfileForm';
 import { buildProfileValues, type ProfileValues } from '../../components/profile/profileValues';
@@ -8,6 +7,8 @@ import { useMe } from '../../hooks/queries/me';
 import { useDeviceTimeZone } from '../../hooks/useDeviceTimeZone';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import type { ScreenProps } from '../../types/routes';
+
+import { OnboardingHeader, StepIntroduction } from './OnboardingHeader';
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
   const me = useMe();

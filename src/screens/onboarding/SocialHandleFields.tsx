@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { SOCIAL_PLATFORMS } from '../../components/artists/labels';
@@ -29,7 +29,6 @@ export function SocialHandleFields(props: SocialHandleFieldsProps): ReactElement
   const [hasAddedHandle, setHasAddedHandle] = useState(false);
 
   function openPlatformSheet(): void {
-    Keyboard.dismiss();
     setIsChoosingPlatform(true);
   }
 

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AcceptingBookingsRow } from './AcceptingBookingsRow';
-import { PortfolioSection } from './PortfolioSection';
-import { PublicProfileCard } from './PublicProfileCard';
 import { AccountLinks } from '../../components/account/AccountLinks';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +12,10 @@ import { NotificationPermissionRow } from '../../components/notifications/Notifi
 import { SectionHeader } from '../../components/SectionHeader';
 import { useMe, useMeQuery } from '../../hooks/queries/me';
 import { usePortfolio } from '../../hooks/queries/portfolio';
+
+import { AcceptingBookingsRow } from './AcceptingBookingsRow';
+import { PortfolioSection } from './PortfolioSection';
+import { PublicProfileCard } from './PublicProfileCard';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();

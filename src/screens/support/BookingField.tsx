@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
-import { BookingPicker } from './BookingPicker';
-import { formatBooking } from './ticketText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useBooking } from '../../hooks/queries/bookings';
 import { useTimeZone } from '../../hooks/queries/me';
+
+import { BookingPicker } from './BookingPicker';
+import { formatBooking } from './ticketText';
 
 interface BookingFieldProps {
   bookingId: string | null;
@@ -18,11 +18,6 @@ interface BookingFieldProps {
 export function BookingField({ bookingId, onChange }: BookingFieldProps): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
-
   return (
     <Card isList>
       {bookingId ? (
@@ -31,7 +26,7 @@ export function BookingField({ bookingId, onChange }: BookingFieldProps): ReactE
         <ListRow
           icon="calendar-plus-outline"
           title="Link a session (optional)"
-          onPress={openPicker}
+          onPress={() => setIsPickerVisible(true)}
         />
       )}
       <Sheet

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { TextButton } from '../../components/TextButton';
@@ -12,15 +11,14 @@ export function CloseTicketButton({ ticket }: { ticket: Ticket }): ReactElement 
   const closeTicket = useCloseTicket(ticket.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openDialog(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       {ticket.status !== 'closed' && (
-        <TextButton label="Close ticket" isDisabled={!isOnline} onPress={openDialog} />
+        <TextButton
+          label="Close ticket"
+          isDisabled={!isOnline}
+          onPress={() => setIsConfirming(true)}
+        />
       )}
       <ConfirmDialog
         isVisible={isConfirming}

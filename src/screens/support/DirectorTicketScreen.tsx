@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { TicketArtistAvatar } from './TicketArtistAvatar';
-import { TicketBookingRow } from './TicketBookingRow';
-import { getArtistName } from './ticketText';
-import { TicketView } from './TicketView';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import type { ArtistStatus } from '../../generated';
 import type { ScreenProps } from '../../types/routes';
+
+import { TicketArtistAvatar } from './TicketArtistAvatar';
+import { TicketBookingRow } from './TicketBookingRow';
+import { getArtistName } from './ticketText';
+import { TicketView } from './TicketView';
 
 const ARTIST_STATUS_LABELS: Record<ArtistStatus, string> = {
   draft: "Hasn't applied yet",

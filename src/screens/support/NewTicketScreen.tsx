@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { object, string } from 'yup';
 
-import { BookingField } from './BookingField';
-import { CATEGORY_APPEARANCE } from './ticketText';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
@@ -21,6 +19,9 @@ import { useForm } from '../../hooks/useForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/routes';
+
+import { BookingField } from './BookingField';
+import { CATEGORY_APPEARANCE } from './ticketText';
 
 const MIN_DESCRIPTION_LENGTH = 10;
 const MAX_DESCRIPTION_LENGTH = 2000;

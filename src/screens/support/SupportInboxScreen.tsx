@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TicketCard } from './TicketCard';
-import { TICKET_STATUS_APPEARANCE } from './ticketText';
 import { ChipGroup } from '../../components/Chip';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -13,6 +11,9 @@ import { CardSkeleton } from '../../components/states/Skeleton';
 import { GUTTER } from '../../config/layout';
 import type { TicketStatus } from '../../generated';
 import { useTicketInbox } from '../../hooks/queries/tickets';
+
+import { TicketCard } from './TicketCard';
+import { TICKET_STATUS_APPEARANCE } from './ticketText';
 
 const STATUS_OPTIONS = (['open', 'answered', 'closed'] as const).map(value => ({
   value,

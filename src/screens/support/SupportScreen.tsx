@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { TicketCard } from './TicketCard';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
@@ -10,6 +9,8 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { CardSkeleton } from '../../components/states/Skeleton';
 import { useOwnTickets } from '../../hooks/queries/tickets';
 import type { ScreenProps } from '../../types/routes';
+
+import { TicketCard } from './TicketCard';
 
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactElement {
   const query = useOwnTickets();

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getArtistName } from './ticketText';
 import { ArtistAvatar } from '../../components/artists/ArtistAvatar';
 import type { Ticket } from '../../generated';
+
+import { getArtistName } from './ticketText';
 
 export function TicketArtistAvatar({ ticket }: { ticket: Ticket }): ReactElement {
   const { artistId: id, artistAvatarUrl: avatarUrl } = ticket;

@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TicketArtistAvatar } from './TicketArtistAvatar';
-import {
-  CATEGORY_APPEARANCE,
-  formatBooking,
-  getArtistName,
-  TICKET_STATUS_APPEARANCE,
-} from './ticketText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -20,6 +13,14 @@ import { useMe } from '../../hooks/queries/me';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDay } from '../../utils/calendarDay';
 import { formatTime, getCalendarDay } from '../../utils/zonedTime';
+
+import { TicketArtistAvatar } from './TicketArtistAvatar';
+import {
+  CATEGORY_APPEARANCE,
+  formatBooking,
+  getArtistName,
+  TICKET_STATUS_APPEARANCE,
+} from './ticketText';
 
 /** A director sees who wrote the ticket; an artist sees its status. */
 export function TicketCard({ ticket, onPress }: { ticket: Ticket; onPress(): void }): ReactElement {

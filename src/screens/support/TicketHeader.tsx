@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { CloseTicketButton } from './CloseTicketButton';
-import { CATEGORY_APPEARANCE, getArtistName, TICKET_STATUS_APPEARANCE } from './ticketText';
 import { AppText } from '../../components/AppText';
 import { NavigationHeader } from '../../components/layout/NavigationHeader';
 import { tones } from '../../config/colors';
 import type { Ticket } from '../../generated';
 import { useMe } from '../../hooks/queries/me';
+
+import { CloseTicketButton } from './CloseTicketButton';
+import { CATEGORY_APPEARANCE, getArtistName, TICKET_STATUS_APPEARANCE } from './ticketText';
 
 export function TicketHeader({ ticket }: { ticket: Ticket | undefined }): ReactElement {
   const isDirector = useMe().role === 'director';

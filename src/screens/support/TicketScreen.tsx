@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { TicketBookingRow } from './TicketBookingRow';
-import { TicketView } from './TicketView';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { useMe } from '../../hooks/queries/me';
 import type { ScreenProps } from '../../types/routes';
+
+import { TicketBookingRow } from './TicketBookingRow';
+import { TicketView } from './TicketView';
 
 export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): ReactElement {
   // Booking detail is registered only for an approved artist.

@@ -1,8 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { TicketHeader } from './TicketHeader';
-import { TicketScreenshot } from './TicketScreenshot';
-import { getArtistName } from './ticketText';
 import { MessageThread } from '../../components/chat/MessageThread';
 import { ThreadKeyboardView } from '../../components/chat/ThreadKeyboardView';
 import type { ThreadMessage } from '../../components/chat/threadMessage';
@@ -12,6 +9,10 @@ import { QueryContent } from '../../components/states/QueryContent';
 import type { Ticket, TicketReply } from '../../generated';
 import { useMe } from '../../hooks/queries/me';
 import { useTicket, useTicketOutbox, useTicketReplies } from '../../hooks/queries/tickets';
+
+import { TicketHeader } from './TicketHeader';
+import { TicketScreenshot } from './TicketScreenshot';
+import { getArtistName } from './ticketText';
 
 interface TicketViewProps {
   ticketId: string;

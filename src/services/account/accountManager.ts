@@ -1,5 +1,3 @@
-import { INSTALLED_MARKER_KEY } from './storageKeys';
-import type { TokenManager } from './tokenManager';
 import type { Api, TokenPair } from '../../generated';
 import type { AppStore } from '../../store/createStore';
 import { signInFailed, signedIn, signedOut } from '../../store/signInSlice';
@@ -7,6 +5,9 @@ import { toastShown } from '../../store/toastSlice';
 import type { KeyValueStorage, SecureStorage, Unsubscribe } from '../../types/services/device';
 import { createEmitter } from '../../utils/emitter';
 import type { CachePersistence } from '../cache/cachePersistence';
+
+import { INSTALLED_MARKER_KEY } from './storageKeys';
+import type { TokenManager } from './tokenManager';
 
 export interface AccountManager {
   /** Resumes the stored sign-in and its cache, without the network. */

@@ -1,8 +1,9 @@
-import { TOKEN_STORAGE_KEY } from './storageKeys';
 import type { Api, TokenPair } from '../../generated';
 import type { SecureStorage, Unsubscribe } from '../../types/services/device';
 import { createEmitter } from '../../utils/emitter';
 import { ApiError } from '../http/apiError';
+
+import { TOKEN_STORAGE_KEY } from './storageKeys';
 
 export interface TokenManager {
   /** Reads the stored tokens. A rejection means that storage failed, not that none exist. */

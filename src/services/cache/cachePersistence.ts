@@ -5,9 +5,10 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
+import type { KeyValueStorage } from '../../types/services/device';
+
 import { CACHE_LIFETIME_MS } from './createQueryClient';
 import { serializeCache } from './serializeCache';
-import type { KeyValueStorage } from '../../types/services/device';
 
 export const CACHE_STORAGE_KEY = 'query-cache';
 // Increment when the shape of a persisted response changes.

@@ -1,6 +1,3 @@
-import { createCallStore, INITIAL_CALL_STATE } from './callStore';
-import { createLocalMedia } from './localMedia';
-import { connectRoom, type RoomConnection, type RoomOptions } from './roomConnection';
 import type {
   AnnotationPoint,
   CallDependencies,
@@ -10,6 +7,10 @@ import type {
 } from '../../types/services/call';
 import type { Unsubscribe } from '../../types/services/device';
 import { createEmitter } from '../../utils/emitter';
+
+import { createCallStore, INITIAL_CALL_STATE } from './callStore';
+import { createLocalMedia } from './localMedia';
+import { connectRoom, type RoomConnection, type RoomOptions } from './roomConnection';
 
 /** `openRoom` is the transport between the parties, by default WebRTC. */
 export function createCallService(

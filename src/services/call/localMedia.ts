@@ -1,6 +1,7 @@
-import type { CallStore } from './callStore';
 import type { CallDevices, CapturePermission } from '../../types/services/call';
 import type { Permissions, Unsubscribe } from '../../types/services/device';
+
+import type { CallStore } from './callStore';
 
 const CAPTURE_PERMISSIONS: CapturePermission[] = ['camera', 'microphone'];
 

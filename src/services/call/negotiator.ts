@@ -1,8 +1,9 @@
-import type { PeerLink, Signal } from './peerLink';
 import type { RoomPeer } from '../../generated';
 import type { AnnotationPoint } from '../../types/services/call';
 import { SECOND_MS } from '../../utils/duration';
 import { createUniqueId } from '../../utils/uniqueId';
+
+import type { PeerLink, Signal } from './peerLink';
 
 const RETRY_INTERVAL_MS = 3 * SECOND_MS;
 // Connectivity checks, and a link's first offer, get this many intervals before a new offer.

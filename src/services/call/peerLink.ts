@@ -1,7 +1,8 @@
-import { decodeAnnotation, encodeAnnotation } from './annotationMessage';
-import { monitorQuality } from './qualityMonitor';
 import type { DescriptionSignal, SignalMessage } from '../../generated';
 import type { AnnotationPoint, ConnectionQuality } from '../../types/services/call';
+
+import { decodeAnnotation, encodeAnnotation } from './annotationMessage';
+import { monitorQuality } from './qualityMonitor';
 
 export type Signal = SignalMessage['signal'];
 

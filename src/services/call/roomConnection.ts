@@ -1,6 +1,3 @@
-import type { CallStore } from './callStore';
-import { createNegotiator } from './negotiator';
-import { createPeerLink } from './peerLink';
 import type { ParticipantStatus, RoomSocketCommand, RoomSocketEvent } from '../../generated';
 import type {
   AnnotationPoint,
@@ -13,6 +10,10 @@ import type {
 import { SECOND_MS } from '../../utils/duration';
 import { createUniqueId } from '../../utils/uniqueId';
 import { CLOSE_UNAUTHORIZED, connectSocket } from '../realtime/reconnectingSocket';
+
+import type { CallStore } from './callStore';
+import { createNegotiator } from './negotiator';
+import { createPeerLink } from './peerLink';
 
 const HEARTBEAT_INTERVAL_MS = 3 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 1.5 * SECOND_MS;

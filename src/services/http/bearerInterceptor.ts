@@ -1,7 +1,8 @@
 import { isAxiosError } from 'axios';
 
-import type { Interceptor } from './createApi';
 import type { TokenManager } from '../account/tokenManager';
+
+import type { Interceptor } from './createApi';
 
 const BEARER_PREFIX = 'Bearer ';
 

@@ -1,4 +1,5 @@
 import type { ServerClock } from '../serverClock';
+
 import type { Interceptor } from './createApi';
 
 /** Synchronizes `clock` with the Date header of each successful response. */

@@ -1,8 +1,9 @@
 import { type AxiosError, isAxiosError, isCancel } from 'axios';
 
+import type { ErrorResponse } from '../../generated';
+
 import { ApiError } from './apiError';
 import type { Interceptor } from './createApi';
-import type { ErrorResponse } from '../../generated';
 
 /** Converts each failure to an ApiError. `onTransientFailure` reports a possible outage. */
 export function createErrorInterceptor(onTransientFailure?: () => void): Interceptor {

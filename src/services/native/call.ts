@@ -5,10 +5,11 @@ import {
   RTCPeerConnection as NativePeerConnection,
 } from 'react-native-webrtc';
 
-import { registerCallForegroundService, startAudioSession } from './callAudioSession';
-import { NativeVideoView } from './NativeVideoView';
 import type { CallDevices, CallPlatform } from '../../types/services/call';
 import { createCallService } from '../call/createCallService';
+
+import { registerCallForegroundService, startAudioSession } from './callAudioSession';
+import { NativeVideoView } from './NativeVideoView';
 
 type NativeConstraints = Parameters<typeof mediaDevices.getUserMedia>[0];
 type NativeConfiguration = ConstructorParameters<typeof NativePeerConnection>[0];

@@ -1,5 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { readEnvironment } from '../../config/environment';
+import type { PlatformServices } from '../../types/services/platform';
+import { getSystemTimeZone } from '../../utils/zonedTime';
+
 import { createNativeCallPlatform } from './call';
 import { createNativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
@@ -7,9 +11,6 @@ import { createNativeMediaPlatform } from './media';
 import { nativePermissions } from './permissions';
 import { createNativePushPlatform } from './push';
 import { nativeSecureStorage } from './secureStorage';
-import { readEnvironment } from '../../config/environment';
-import type { PlatformServices } from '../../types/services/platform';
-import { getSystemTimeZone } from '../../utils/zonedTime';
 
 /** Called once, before the root component is registered: adapters install background handlers. */
 export function createNativeServices(): PlatformServices {

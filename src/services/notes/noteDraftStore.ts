@@ -1,7 +1,8 @@
-import type { DraftStorage } from './draftStorage';
-import { applySaveFailure, applySaveSuccess, type NoteDraft, type NoteField } from './noteDraft';
 import type { Unsubscribe } from '../../types/services/device';
 import { createEmitter } from '../../utils/emitter';
+import type { DraftStorage } from '../draftStorage';
+
+import { applySaveFailure, applySaveSuccess, type NoteDraft, type NoteField } from './noteDraft';
 
 const AUTOSAVE_DELAY_MS = 800;
 

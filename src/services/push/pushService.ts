@@ -1,11 +1,12 @@
 import { Platform } from 'react-native';
 
-import { runOnChange } from './runOnChange';
 import type { Api } from '../../generated';
 import type { KeyValueStorage } from '../../types/services/device';
 import type { PushService } from '../../types/services/push';
 import { createUniqueId } from '../../utils/uniqueId';
 import type { EventStream } from '../realtime/eventStream';
+
+import { runOnChange } from './runOnChange';
 
 const INSTALLATION_ID_KEY = 'installation-id';
 // After a long absence, older notifications appear only in the inbox.

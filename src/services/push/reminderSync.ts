@@ -1,8 +1,9 @@
-import type { LocalNotifier } from './localNotifier';
-import { runOnChange } from './runOnChange';
 import type { Api } from '../../generated';
 import type { Unsubscribe } from '../../types/services/device';
 import type { EventStream } from '../realtime/eventStream';
+
+import type { LocalNotifier } from './localNotifier';
+import { runOnChange } from './runOnChange';
 
 interface Dependencies {
   api: Api;

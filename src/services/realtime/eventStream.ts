@@ -1,9 +1,10 @@
-import { CLOSE_UNAUTHORIZED, connectSocket } from './reconnectingSocket';
 import type { ChangeEvent, EventSocketCommand, ReadyEvent, ServerEvent } from '../../generated';
 import type { Unsubscribe } from '../../types/services/device';
 import { SECOND_MS } from '../../utils/duration';
 import { createEmitter } from '../../utils/emitter';
 import type { TokenManager } from '../account/tokenManager';
+
+import { CLOSE_UNAUTHORIZED, connectSocket } from './reconnectingSocket';
 
 const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 

@@ -1,5 +1,6 @@
-import { MAX_IMAGE_BYTES } from './imageLimits';
 import type { MediaPlatform, PickedImage } from '../../types/services/media';
+
+import { MAX_IMAGE_BYTES } from './imageLimits';
 
 const UNREADABLE_MESSAGE = "We couldn't read this picture. Choose another one.";
 

@@ -1,5 +1,3 @@
-import { createFileSender } from './fileSender';
-import { prepareImage, UnusableImageError } from './prepareImage';
 import type { AppStore } from '../../store/createStore';
 import {
   type Upload,
@@ -14,6 +12,9 @@ import { createEmitter } from '../../utils/emitter';
 import { createUniqueId } from '../../utils/uniqueId';
 import type { AppServices } from '../createAppServices';
 import { ApiError, describeError } from '../http/apiError';
+
+import { createFileSender } from './fileSender';
+import { prepareImage, UnusableImageError } from './prepareImage';
 
 const UPLOAD_PATHS: Record<UploadKind, string> = {
   portfolio: '/portfolio',

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Permissions, Unsubscribe } from './device';
 import type { RoomAccess, RoomPeer } from '../../generated';
 import type { Point, Size } from '../../utils/videoGeometry';
+
+import type { Permissions, Unsubscribe } from './device';
 
 export type CapturePermission = 'camera' | 'microphone';
 export type ConnectionQuality = 'good' | 'fair' | 'poor';

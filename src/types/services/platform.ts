@@ -1,8 +1,9 @@
+import type { Environment } from '../../config/environment';
+
 import type { CallPlatform } from './call';
 import type { Connectivity, Haptics, KeyValueStorage, Permissions, SecureStorage } from './device';
 import type { MediaPlatform } from './media';
 import type { PushPlatform } from './push';
-import type { Environment } from '../../config/environment';
 
 /** Everything that differs between the phone, the browser preview and the tests. */
 export interface PlatformServices {

@@ -1,5 +1,6 @@
-import type { Unsubscribe } from './device';
 import type { NotificationKind } from '../../generated';
+
+import type { Unsubscribe } from './device';
 
 /** What a press on a notification opens. */
 export interface NotificationTarget {

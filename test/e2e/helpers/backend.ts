@@ -1,9 +1,10 @@
 import axios from 'axios';
 
-import { API_URL } from './environment';
 import { TEST_PASSWORD } from '../../../dev/testAccounts';
 import { Api, type BookingStatus, type TokenPair } from '../../../src/generated';
 import { createClient } from '../../../src/generated/client';
+
+import { API_URL } from './environment';
 
 export interface TestUser {
   id: string;

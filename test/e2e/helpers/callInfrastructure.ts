@@ -3,9 +3,10 @@ import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 
+import { API_URL_KEY } from '../../../dev/storageKeys';
+
 import { PREVIEW_PORT, SERVER_ENVIRONMENT } from './environment';
 import { test as base, expect } from './fixtures';
-import { API_URL_KEY } from '../../../dev/storageKeys';
 
 const TURN_SECRET = 'relay-test-secret';
 const FIRST_PORT = PREVIEW_PORT + 10;

@@ -6,11 +6,12 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { DECLINED_TIME_ZONE_KEY } from '../../../src/services/account/storageKeys';
-import { logIn } from './backend';
-import { API_URL, PREVIEW_URL } from './environment';
 import { buildSignInEntries } from '../../../dev/signInEntries';
 import { API_URL_KEY, getStoragePrefix, type PreviewApp } from '../../../dev/storageKeys';
+import { DECLINED_TIME_ZONE_KEY } from '../../../src/services/account/storageKeys';
+
+import { logIn } from './backend';
+import { API_URL, PREVIEW_URL } from './environment';
 
 export interface OpenOptions extends BrowserContextOptions {
   /** Initial localStorage entries; see dev/storageKeys.ts. */

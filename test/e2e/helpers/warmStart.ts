@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL } from './environment';
 import { getStoragePrefix } from '../../../dev/storageKeys';
 import { CACHE_STORAGE_KEY } from '../../../src/services/cache/cachePersistence';
+
+import { API_URL } from './environment';
 
 export const ARTIST_CACHE_KEY = getStoragePrefix('artist', 'plain') + CACHE_STORAGE_KEY;
 

@@ -1,7 +1,8 @@
+import type { TokenPair } from '../../../src/generated';
+
 import { buildArtist } from './artistFixtures';
 import { database, defineState } from './database';
 import { buildError, defineRoute } from './routing';
-import type { TokenPair } from '../../../src/generated';
 
 const PUBLIC = { isPublic: true };
 

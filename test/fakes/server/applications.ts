@@ -1,8 +1,9 @@
+import type { ArtistApplication, SocialHandle } from '../../../src/generated';
+
 import { buildApplication } from './artistFixtures';
 import { portfolioState } from './artists';
 import { database, defineState } from './database';
 import { buildError, defineRoute } from './routing';
-import type { ArtistApplication, SocialHandle } from '../../../src/generated';
 
 /** Without a stored application, one is derived from the artist's status. */
 export const applicationState = defineState(() => ({ latest: null as ArtistApplication | null }));

@@ -1,7 +1,8 @@
+import type { OwnArtist, PortfolioItem, PortfolioPage } from '../../../src/generated';
+
 import { buildPortfolioItem } from './artistFixtures';
 import { database, defineState } from './database';
 import { buildError, buildPage, defineRoute } from './routing';
-import type { OwnArtist, PortfolioItem, PortfolioPage } from '../../../src/generated';
 
 export const portfolioState = defineState(() => ({ images: [] as PortfolioItem[] }));
 

@@ -1,6 +1,7 @@
+import type { Health, OwnArtist, TokenPair } from '../../../src/generated';
+
 import { database } from './database';
 import { buildError, defineRoute } from './routing';
-import type { Health, OwnArtist, TokenPair } from '../../../src/generated';
 
 const PUBLIC = { isPublic: true };
 

@@ -1,6 +1,7 @@
+import type { AvailabilityRowOutput, AvailabilitySettingsOutput } from '../../../src/generated';
+
 import { defineState } from './database';
 import { buildError, defineRoute } from './routing';
-import type { AvailabilityRowOutput, AvailabilitySettingsOutput } from '../../../src/generated';
 
 export const availabilityState = defineState<AvailabilitySettingsOutput>(() => ({
   rows: [],

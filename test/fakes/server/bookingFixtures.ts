@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { database } from './database';
 import type { ArtistBooking } from '../../../src/generated';
 import { MINUTE_MS } from '../../../src/utils/duration';
+
+import { database } from './database';
 
 type BookingOptions = Partial<ArtistBooking> & { startsInMinutes?: number; ageMinutes?: number };
 

@@ -1,7 +1,8 @@
-import { database } from './database';
-import { buildError, buildPage, defineRoute } from './routing';
 import type { ArtistBooking, ArtistBookingPage, DayCountList } from '../../../src/generated';
 import { getCalendarDay } from '../../../src/utils/zonedTime';
+
+import { database } from './database';
+import { buildError, buildPage, defineRoute } from './routing';
 
 const OCCUPYING_STATUSES = ['confirmed', 'in_progress', 'completed'];
 

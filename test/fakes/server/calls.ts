@@ -1,8 +1,9 @@
+import type { RoomAccess, RoomEvent, RoomPeer } from '../../../src/generated';
+import { getRoomState } from '../../../src/utils/bookingStatus';
+
 import { findBooking } from './bookings';
 import { defineState } from './database';
 import { buildError, defineRoute } from './routing';
-import type { RoomAccess, RoomEvent, RoomPeer } from '../../../src/generated';
-import { getRoomState } from '../../../src/utils/bookingStatus';
 
 export const callState = defineState(() => ({ endedBookingIds: [] as string[] }));
 

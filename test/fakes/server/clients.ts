@@ -1,13 +1,14 @@
-import { listBookings } from './bookings';
-import { defineState } from './database';
-import { getNote } from './notes';
-import { buildError, buildPage, defineRoute } from './routing';
 import type {
   BeautyProfile,
   ClientDetail,
   ClientHistoryPage,
   ClientPage,
 } from '../../../src/generated';
+
+import { listBookings } from './bookings';
+import { defineState } from './database';
+import { getNote } from './notes';
+import { buildError, buildPage, defineRoute } from './routing';
 
 export const clientState = defineState(() => ({
   profiles: new Map<string, BeautyProfile>(),

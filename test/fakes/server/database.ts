@@ -1,5 +1,6 @@
-import { buildArtist } from './artistFixtures';
 import type { ArtistBooking, TokenPair } from '../../../src/generated';
+
+import { buildArtist } from './artistFixtures';
 
 const resetters: (() => void)[] = [];
 

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildArtist } from './artistFixtures';
-import { database, defineState } from './database';
-import { buildError, buildPage, defineRoute } from './routing';
 import type {
   ArtistApplication,
   ArtistReview,
@@ -13,6 +10,10 @@ import type {
   RecordedActionPage,
   RosterPage,
 } from '../../../src/generated';
+
+import { buildArtist } from './artistFixtures';
+import { database, defineState } from './database';
+import { buildError, buildPage, defineRoute } from './routing';
 
 const directorState = defineState(() => ({
   artists: [] as ArtistReview[],

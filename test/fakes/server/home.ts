@@ -1,10 +1,11 @@
+import type { ArtistBooking, BookingStatus, CurrencyTotal, Earnings, EarningsMonth, Home } from '../../../src/generated';
+import { getMonthStart } from '../../../src/utils/calendarMonth';
+import { getCalendarDay, getDayStart } from '../../../src/utils/zonedTime';
+
 import { availabilityState } from './availability';
 import { listBookings } from './bookings';
 import { database, defineState } from './database';
 import { defineRoute } from './routing';
-import type { ArtistBooking, BookingStatus, CurrencyTotal, Earnings, EarningsMonth, Home } from '../../../src/generated';
-import { getMonthStart } from '../../../src/utils/calendarMonth';
-import { getCalendarDay, getDayStart } from '../../../src/utils/zonedTime';
 
 export const homeState = defineState(() => ({ unreadNotificationCount: 0 }));
 

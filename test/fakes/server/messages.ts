@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ArtistBooking, ChatMessage, ChatMessagePage } from '../../../src/generated';
+import { DAY_MS } from '../../../src/utils/duration';
+
 import { findBooking } from './bookings';
 import { defineState } from './database';
 import { buildError, defineRoute } from './routing';
-import type { ArtistBooking, ChatMessage, ChatMessagePage } from '../../../src/generated';
-import { DAY_MS } from '../../../src/utils/duration';
 
 const READ_ONLY_STATUSES = ['declined', 'expired', 'cancelled_artist', 'cancelled_client'];
 const DIGIT_RUN = /\d(?:[ -]*\d){6,}/g;

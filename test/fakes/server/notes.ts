@@ -1,7 +1,8 @@
+import type { OwnSessionNote } from '../../../src/generated';
+
 import { findBooking } from './bookings';
 import { defineState } from './database';
 import { buildError, defineRoute } from './routing';
-import type { OwnSessionNote } from '../../../src/generated';
 
 const CONTACT_MESSAGE = "Personal contact details can't be shared.";
 

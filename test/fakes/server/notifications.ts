@@ -1,5 +1,3 @@
-import { database, defineState } from './database';
-import { buildPage, defineRoute } from './routing';
 import type {
   DeviceRequest,
   UpcomingReminder,
@@ -9,6 +7,9 @@ import type {
   UserNotificationPage,
 } from '../../../src/generated';
 import { DAY_MS, MINUTE_MS } from '../../../src/utils/duration';
+
+import { database, defineState } from './database';
+import { buildPage, defineRoute } from './routing';
 
 const REMINDER_OFFSETS_MS = [
   ['reminder_24_hours', DAY_MS],

@@ -1,7 +1,8 @@
 import { http, HttpResponse } from 'msw';
 
-import { database } from './database';
 import type { ErrorResponse } from '../../../src/generated';
+
+import { database } from './database';
 
 export const API_URL = 'http://127.0.0.1:9';
 

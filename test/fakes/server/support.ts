@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildPortfolioItem } from './artistFixtures';
-import { findBooking } from './bookings';
-import { database, defineState } from './database';
-import { buildError, buildPage, defineRoute } from './routing';
 import type {
   Ticket,
   TicketPage,
@@ -11,6 +7,11 @@ import type {
   TicketReplyPage,
   UploadedScreenshot,
 } from '../../../src/generated';
+
+import { buildPortfolioItem } from './artistFixtures';
+import { findBooking } from './bookings';
+import { database, defineState } from './database';
+import { buildError, buildPage, defineRoute } from './routing';
 
 /** Both lists are newest first. */
 export const supportState = defineState(() => ({

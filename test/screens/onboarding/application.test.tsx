@@ -80,7 +80,7 @@ test('a denied photo permission shows a link to settings instead of the gallery'
   platform.permissions.denied.add('photos');
 
   await pressButton('Add pictures');
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(platform.permissions.openSettings).toHaveBeenCalled();
   expect(platform.media.pickImages).not.toHaveBeenCalled();

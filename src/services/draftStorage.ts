@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../types/services/device';
+import type { KeyValueStorage } from '../types/services/device';
 
 export interface DraftStorage<Value> {
   /** Resolves null when nothing readable is stored. */

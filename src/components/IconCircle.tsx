@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Tone, tones } from '../../config/colors';
-import { radii } from '../../config/layout';
-import { Icon, type IconName } from '../Icon';
+import { type Tone, tones } from '../config/colors';
+import { radii } from '../config/layout';
+
+import { Icon, type IconName } from './Icon';
 
 export function IconCircle({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
   const { foreground, background } = tones[tone];
