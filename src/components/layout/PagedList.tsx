@@ -10,6 +10,8 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { QueryFallback } from '../states/QueryFallback';
 import { TextButton } from '../TextButton';
 
+import { ListCell } from './ListCell';
+
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'renderItem' | 'ListHeaderComponent' | 'getItemType' | 'extraData'
@@ -51,6 +53,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
